@@ -1,0 +1,1 @@
+export const doctorProfile = {} as const;
