@@ -18,8 +18,6 @@ export interface Services {
     apiUrl: string;
   };
   deviceInfo: { appVersion: string; buildNumber: string };
-  /** A cryptographically secure random source. */
-  random: { getRandomBytes(byteCount: number): Uint8Array };
   splash: { hideSplash(): Promise<void> };
   identity: IdentityService;
   secureStorage: SecureStorage;

@@ -1,0 +1,30 @@
+import {
+  LOCALE_STORAGE_KEY,
+  type Locale,
+  type LocaleService,
+  parseLocale,
+} from '../../src/services/device/locale';
+import { createObservableValue } from '../standIns/observableValue';
+import { browserStorage } from './browserStorage';
+
+export const layoutDirection = createObservableValue<'ltr' | 'rtl'>('ltr');
+
+function updateDocument(locale: Locale): void {
+  layoutDirection.setValue(locale === 'ar' ? 'rtl' : 'ltr');
+  // Modals render outside the root view and inherit the document's direction.
+  document.documentElement.dir = layoutDirection.getValue();
+  document.documentElement.lang = locale;
+}
+
+export const browserLocale: LocaleService = {
+  async loadLocale() {
+    const savedLocale = await browserStorage.getItem(LOCALE_STORAGE_KEY);
+    const locale = parseLocale(savedLocale ?? navigator.language);
+    updateDocument(locale);
+    return locale;
+  },
+  async applyLocale(locale) {
+    await browserStorage.setItem(LOCALE_STORAGE_KEY, locale);
+    updateDocument(locale);
+  },
+};
