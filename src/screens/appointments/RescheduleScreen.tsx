@@ -1,0 +1,3 @@
+export function RescheduleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PatientProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoleChoiceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SessionUnreadableScreen(): null {
+  return null;
+}

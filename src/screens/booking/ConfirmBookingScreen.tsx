@@ -1,0 +1,3 @@
+export function ConfirmBookingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PreCallScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CredentialsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoctorProfilePreviewScreen(): null {
+  return null;
+}

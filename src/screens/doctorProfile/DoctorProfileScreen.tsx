@@ -1,0 +1,3 @@
+export function DoctorProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditDoctorProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeOffScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoctorDetailScreen(): null {
+  return null;
+}

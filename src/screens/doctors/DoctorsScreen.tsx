@@ -1,0 +1,3 @@
+export function DoctorsScreen(): null {
+  return null;
+}

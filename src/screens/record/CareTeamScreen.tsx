@@ -1,0 +1,3 @@
+export function CareTeamScreen(): null {
+  return null;
+}

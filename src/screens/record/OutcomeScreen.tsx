@@ -1,0 +1,3 @@
+export function OutcomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OutcomeEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OutcomePreviewScreen(): null {
+  return null;
+}

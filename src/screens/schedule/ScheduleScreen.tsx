@@ -1,0 +1,3 @@
+export function ScheduleScreen(): null {
+  return null;
+}

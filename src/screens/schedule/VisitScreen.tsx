@@ -1,0 +1,3 @@
+export function VisitScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoctorReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaymentQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaymentReviewScreen(): null {
+  return null;
+}

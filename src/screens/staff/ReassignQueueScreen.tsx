@@ -1,0 +1,3 @@
+export function ReassignQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RefundQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RefundReviewScreen(): null {
+  return null;
+}

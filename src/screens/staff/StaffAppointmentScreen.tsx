@@ -1,0 +1,3 @@
+export function StaffAppointmentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StaffHomeScreen(): null {
+  return null;
+}

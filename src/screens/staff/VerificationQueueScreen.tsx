@@ -1,0 +1,3 @@
+export function VerificationQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,110 @@
+import { createObservable, type Observable } from '../../utils/observable';
+import type { ServerConnection } from '../api/connection';
+import type { IdentityProvider } from '../device/identity';
+import type { Services } from '../services';
+import { createActiveSession, type ActiveSession } from './activeSession';
+import { establishSession } from './establishSession';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  type StoredSession,
+} from './storedSession';
+import { wipeUserStorage } from './userStorage';
+
+export type SignOutReason =
+  'user_request' | 'session_expired' | 'account_deleted';
+
+export type SessionState =
+  | { status: 'loading' }
+  /** Secure storage cannot be read, so it is unknown whether anyone is signed in. */
+  | { status: 'unreadable' }
+  | { status: 'signed_out'; reason?: SignOutReason }
+  | { status: 'signed_in'; session: ActiveSession };
+
+export interface SessionManager {
+  state: Observable<SessionState>;
+  /** Reads the stored session. Call it at launch, and again while the state is `unreadable`. */
+  restore: () => Promise<void>;
+  /** Resolves without a change of state if the user cancels the provider's dialog. */
+  signIn: (provider: IdentityProvider) => Promise<void>;
+  /** Deletes everything that the device holds about the user. It works offline. */
+  signOut: (reason?: SignOutReason) => Promise<void>;
+}
+
+export function createSessionManager(
+  services: Services,
+  connection: ServerConnection,
+): SessionManager {
+  const state = createObservable<SessionState>({ status: 'loading' });
+
+  function activateSession(storedSession: StoredSession): void {
+    const session = createActiveSession({
+      services,
+      connection,
+      storedSession,
+      onUnauthorized: () => void signOut('session_expired'),
+    });
+    services.crashReports.setUserId(storedSession.user.id);
+    state.setValue({ status: 'signed_in', session });
+  }
+
+  async function restore(): Promise<void> {
+    let storedSession: StoredSession | null;
+    try {
+      storedSession = await readStoredSession(services.secureStorage);
+    } catch {
+      state.setValue({ status: 'unreadable' });
+      return;
+    }
+    if (storedSession === null) {
+      state.setValue({ status: 'signed_out' });
+    } else {
+      activateSession(storedSession);
+    }
+  }
+
+  async function signIn(provider: IdentityProvider): Promise<void> {
+    const credential = await services.identity.signIn(provider);
+    if (credential !== null) {
+      activateSession(await establishSession(services, credential));
+    }
+  }
+
+  async function signOut(
+    reason: SignOutReason = 'user_request',
+  ): Promise<void> {
+    const previousState = state.getValue();
+    if (previousState.status === 'loading') {
+      return;
+    }
+    state.setValue({ status: 'loading' });
+    if (previousState.status === 'signed_in') {
+      if (reason === 'user_request') {
+        // Offline this fails, and the server ends the discarded session after 30 idle days.
+        previousState.session.revoke().catch(() => undefined);
+      }
+      await previousState.session.close();
+    }
+    await wipeDevice(services);
+    state.setValue({ status: 'signed_out', reason });
+  }
+
+  return { state, restore, signIn, signOut };
+}
+
+/** Runs every step even if another fails. */
+async function wipeDevice(services: Services): Promise<void> {
+  services.crashReports.setUserId(null);
+  const steps = [
+    deleteStoredSession(services.secureStorage),
+    wipeUserStorage(services.storage),
+    services.localNotifications.cancelAllNotifications(),
+    services.backgroundFetch.stopBackgroundFetch(),
+    services.identity.signOut(),
+  ];
+  await Promise.all(
+    steps.map(step =>
+      step.catch((error: unknown) => services.crashReports.reportError(error)),
+    ),
+  );
+}
