@@ -6,6 +6,9 @@ export interface ServerEvents {
   'message:new': Schemas['Message'];
   'message:read': Schemas['MessageReadEvent'];
   'notification:new': Schemas['Notification'];
+  'call:participant': Schemas['CallParticipant'];
+  'call:signal': Schemas['CallSignal'];
+  'call:replaced': Schemas['CallConnection'];
 }
 
 /** The payload and the acknowledgement of each event that the app sends. */
@@ -20,6 +23,18 @@ export interface ClientEvents {
   };
   'message:read': {
     payload: Schemas['MessageReadRequest'];
+    acknowledgement: Schemas['Acknowledgement'];
+  };
+  'call:update': {
+    payload: Schemas['CallUpdate'];
+    acknowledgement: Schemas['CallUpdateAcknowledgement'];
+  };
+  'call:signal': {
+    payload: Schemas['CallSignal'];
+    acknowledgement: Schemas['Acknowledgement'];
+  };
+  'call:leave': {
+    payload: Schemas['CallConnection'];
     acknowledgement: Schemas['Acknowledgement'];
   };
 }

@@ -1,0 +1,8 @@
+import type { AudioSession } from '../../src/services/call/types';
+
+/** For hosts without audio routing or background modes. */
+export const silentAudioSession: AudioSession = {
+  start() {},
+  setSpeakerOn() {},
+  stop() {},
+};
