@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import type { Locale } from '../services/device/locale';
 import type { Direction } from '../utils/text';
 
-export type Locale = 'ar' | 'en';
+export type { Locale };
 
 export function toLocale(language: string | undefined): Locale {
   return language === 'en' ? 'en' : 'ar';

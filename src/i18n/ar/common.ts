@@ -3,6 +3,7 @@ export const common = {
   actions: {
     back: 'رجوع',
     cancel: 'إلغاء',
+    clear: 'مسح',
     close: 'إغلاق',
     continue: 'متابعة',
     copy: 'نسخ {{label}}',
@@ -46,9 +47,12 @@ export const common = {
     zoomHint: 'اضغط للتكبير',
     zoomIn: 'تكبير',
     zoomOut: 'تصغير',
-    permissionDenied: 'اسمح بالوصول من إعدادات هاتفك لتضيف صورة.',
     openSettings: 'افتح الإعدادات',
-    unreadable: 'لم نتمكن من قراءة هذه الصورة. اختر صورة أخرى.',
+    failure: {
+      permission_denied: 'اسمح بالوصول من إعدادات هاتفك لتضيف صورة.',
+      camera_unavailable: 'الكاميرا غير متاحة. اختر من صورك.',
+      invalid_image: 'لم نتمكن من قراءة هذه الصورة. اختر صورة أخرى.',
+    },
   },
   money: '{{amount, number}} ج.م',
   doctorName: 'د. {{name}}',
@@ -60,6 +64,8 @@ export const common = {
     en: 'الإنجليزية',
     fr: 'الفرنسية',
     de: 'الألمانية',
+    it: 'الإيطالية',
+    es: 'الإسبانية',
   },
   time: {
     today: 'اليوم',

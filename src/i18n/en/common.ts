@@ -3,6 +3,7 @@ export const common = {
   actions: {
     back: 'Back',
     cancel: 'Cancel',
+    clear: 'Clear',
     close: 'Close',
     continue: 'Continue',
     copy: 'Copy {{label}}',
@@ -46,16 +47,28 @@ export const common = {
     zoomHint: 'Tap to zoom',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    permissionDenied: 'Allow access in your phone’s settings to add an image.',
     openSettings: 'Open settings',
-    unreadable: 'We couldn’t read this image. Choose another one.',
+    failure: {
+      permission_denied:
+        'Allow access in your phone’s settings to add an image.',
+      camera_unavailable:
+        'The camera isn’t available. Choose from your photos.',
+      invalid_image: 'We couldn’t read this image. Choose another one.',
+    },
   },
   money: 'EGP {{amount, number}}',
   doctorName: 'Dr. {{name}}',
   deletedUser: 'Deleted account',
   verified: 'Verified',
   sex: { male: 'Male', female: 'Female' },
-  languages: { ar: 'Arabic', en: 'English', fr: 'French', de: 'German' },
+  languages: {
+    ar: 'Arabic',
+    en: 'English',
+    fr: 'French',
+    de: 'German',
+    it: 'Italian',
+    es: 'Spanish',
+  },
   time: {
     today: 'Today',
     tomorrow: 'Tomorrow',

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useFormatters } from '../i18n/useFormatters';
+import type { Schemas } from '../services/api/types';
+import { Avatar } from './Avatar';
+
+interface DoctorAvatarProps {
+  doctor: Pick<
+    Schemas['DoctorSummary'],
+    'id' | 'full_name_ar' | 'full_name_en' | 'photo_path'
+  >;
+  size?: number;
+}
+
+export function DoctorAvatar({
+  doctor,
+  size,
+}: DoctorAvatarProps): ReactElement {
+  const { selectLocalized } = useFormatters();
+  // The query string changes with the photo, so a replaced photo is not served from memory.
+  const imagePath =
+    doctor.photo_path &&
+    `/doctors/${doctor.id}/photo?version=${encodeURIComponent(doctor.photo_path)}`;
+  return (
+    <Avatar
+      id={doctor.id}
+      name={selectLocalized(doctor.full_name_ar, doctor.full_name_en)}
+      imagePath={imagePath}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../styles/colors';
+import { spacing } from '../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text, type TextProps } from './Text';
+
+interface InfoRowProps {
+  icon?: IconName;
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  valueDirection?: TextProps['direction'];
+  isEmphasized?: boolean;
+  trailing?: ReactNode;
+}
+
+export function InfoRow({
+  icon,
+  label,
+  value,
+  valueColor,
+  valueDirection,
+  isEmphasized,
+  trailing,
+}: InfoRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} size={18} />}
+      <Text variant="bodySmall" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      <Text
+        variant={isEmphasized ? 'heading' : 'label'}
+        color={valueColor}
+        direction={valueDirection}
+        align="end"
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { maxWidth: '55%' },
+  value: { flex: 1 },
+});
