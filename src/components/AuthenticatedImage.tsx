@@ -18,6 +18,8 @@ import { Touchable } from './Touchable';
 interface AuthenticatedImageProps {
   /** The API path that serves the image. */
   path: string | null;
+  /** Changes when `path` serves another image. */
+  version?: string;
   /** A just-picked file, shown instead of fetching `path`. */
   localUri?: string;
   /** The accessibility label. */
@@ -33,6 +35,7 @@ interface AuthenticatedImageProps {
  */
 export function AuthenticatedImage({
   path,
+  version,
   localUri,
   label,
   resizeMode = 'cover',
@@ -40,7 +43,7 @@ export function AuthenticatedImage({
 }: AuthenticatedImageProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const query = useAuthenticatedImage(localUri ? null : path);
+  const query = useAuthenticatedImage(localUri ? null : path, version);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const uri = localUri ?? query.data;
 
@@ -72,7 +75,7 @@ export function AuthenticatedImage({
       </>
     );
   }
-  if (query.isError || query.isPaused) {
+  if (query.isError) {
     return (
       <Touchable
         onPress={() => void query.refetch()}

@@ -14,6 +14,8 @@ interface AvatarProps {
   id?: string;
   /** The API path of the photo. The initials show until it has loaded. */
   imagePath?: string;
+  /** Changes when `imagePath` serves another photo. */
+  imageVersion?: string;
   size?: number;
 }
 
@@ -31,10 +33,12 @@ export function Avatar({
   name,
   id = name,
   imagePath,
+  imageVersion,
   size = sizes.avatar,
 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[selectTone(id)];
+  const { data: photoUri } = useAuthenticatedImage(imagePath, imageVersion);
   const initials = getInitials(name);
   return (
     <View
@@ -62,20 +66,11 @@ export function Avatar({
       ) : (
         <Icon name="person-outline" size={size / 2} color={foreground} />
       )}
-      {imagePath ? <AvatarPhoto imagePath={imagePath} /> : null}
+      {photoUri ? (
+        <Image source={{ uri: photoUri }} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
-}
-
-function AvatarPhoto({
-  imagePath,
-}: {
-  imagePath: string;
-}): ReactElement | null {
-  const { data: uri } = useAuthenticatedImage(imagePath);
-  return uri ? (
-    <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -16,15 +16,12 @@ export function DoctorAvatar({
   size,
 }: DoctorAvatarProps): ReactElement {
   const { selectLocalized } = useFormatters();
-  // The query string changes with the photo, so a replaced photo is not served from memory.
-  const imagePath =
-    doctor.photo_path &&
-    `/doctors/${doctor.id}/photo?version=${encodeURIComponent(doctor.photo_path)}`;
   return (
     <Avatar
       id={doctor.id}
       name={selectLocalized(doctor.full_name_ar, doctor.full_name_en)}
-      imagePath={imagePath}
+      imagePath={doctor.photo_path && `/doctors/${doctor.id}/photo`}
+      imageVersion={doctor.photo_path}
       size={size}
     />
   );

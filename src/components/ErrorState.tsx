@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../contexts/ApiContext';
 import { useErrorMessage } from '../i18n/useErrorMessage';
+import { isConnectionError } from '../services/api/apiError';
 import { EmptyState } from './EmptyState';
 
-/** Replaces content that could not be loaded. `error` is null when the request waits for a connection. */
+/** Replaces content that could not be loaded. */
 export function ErrorState({
   error,
   onRetry,
@@ -14,10 +14,9 @@ export function ErrorState({
 }): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
   const action = { label: t('actions.retry'), onPress: onRetry };
 
-  if (!isOnline || !error) {
+  if (isConnectionError(error)) {
     return (
       <EmptyState
         illustration="offline"

@@ -21,9 +21,7 @@ export function QueryFallback({
   query,
   skeleton = <SkeletonCards />,
 }: QueryFallbackProps): ReactElement {
-  const hasFailed =
-    query.fetchStatus === 'paused' ||
-    (query.fetchStatus === 'idle' && Boolean(query.error));
+  const hasFailed = query.fetchStatus === 'idle' && Boolean(query.error);
   return hasFailed ? (
     <ErrorState error={query.error} onRetry={() => void query.refetch()} />
   ) : (

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useIsOnline } from '../contexts/ApiContext';
 import { useTheme } from '../styles/theme';
 
 /** Returns a pull-to-refresh control that spins for a pull, and not for a background refetch. */
@@ -8,7 +7,6 @@ export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) {
     return undefined;
@@ -21,8 +19,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
-      // An offline refetch stays pending until the connection returns.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={startRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

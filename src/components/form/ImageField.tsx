@@ -115,6 +115,7 @@ export function ImageField<Values extends FieldValues, Output>({
           {(uploadedUri ?? savedImagePath) ? (
             <AuthenticatedImage
               path={savedImagePath ?? null}
+              version={field.value}
               localUri={uploadedUri}
               label={label}
               resizeMode="contain"

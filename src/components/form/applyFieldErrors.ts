@@ -6,9 +6,7 @@ export function applyFieldErrors<Values extends FieldValues>(
   error: unknown,
   setError: UseFormSetError<Values>,
 ): boolean {
-  const fieldErrors = isApiError(error)
-    ? Object.entries(error.fields ?? {})
-    : [];
+  const fieldErrors = isApiError(error) ? Object.entries(error.fields) : [];
   fieldErrors.forEach(([name, code], index) => {
     setError(
       name as FieldPath<Values>,

@@ -7,6 +7,7 @@ import { doctorProfile } from './doctorProfile';
 import { doctors } from './doctors';
 import { errors } from './errors';
 import { messages } from './messages';
+import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { payment } from './payment';
 import { record } from './record';
@@ -24,6 +25,7 @@ export const ar = {
   doctors,
   errors,
   messages,
+  navigation,
   notifications,
   payment,
   record,

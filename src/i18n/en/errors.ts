@@ -50,6 +50,8 @@ export const errors = {
     join_not_open: 'The call opens 10 minutes before the start.',
     join_closed: 'The time to join this call has passed.',
     not_in_call: 'You’re no longer in this call. Join again.',
+    call_replaced: 'You joined this call from another device.',
+    call_ended: 'This visit has ended.',
     both_must_join:
       'A visit can be completed only after you both joined the call.',
     no_show_not_allowed:
