@@ -35,6 +35,35 @@ func (u User) ToAPI() api.User {
 	return user
 }
 
+// FindOrCreateUser returns the user that provider knows as subject, and sets
+// their locale if one is given. A new user has no role and defaults to Arabic.
+func FindOrCreateUser(tx *database.Tx, provider Provider, subject string, locale *api.Locale) (User, error) {
+	var user User
+	err := tx.Raw(`
+		INSERT INTO users (id, auth_provider, auth_id, locale, created_at)
+		VALUES (@id, @provider, @subject, coalesce(@locale, 'ar'), @now)
+		ON CONFLICT (auth_provider, auth_id) DO UPDATE SET locale = coalesce(@locale, users.locale)
+		RETURNING `+userColumns,
+		map[string]any{"id": database.NewID(), "provider": provider, "subject": subject, "locale": locale, "now": tx.Now},
+	).Scan(&user).Error
+	if err != nil {
+		return User{}, fmt.Errorf("find or create %s user: %w", provider, err)
+	}
+	return user, nil
+}
+
+// SetStaff sets or clears the staff flag. No route calls it: only an operator's command does.
+func SetStaff(tx *database.Tx, userID uuid.UUID, isStaff bool) error {
+	result := tx.Model(&User{}).Where("id = ? AND deleted_at IS NULL", userID).Update("is_staff", isStaff)
+	if result.Error != nil {
+		return fmt.Errorf("set staff flag of user %s: %w", userID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.NotFound("user")
+	}
+	return nil
+}
+
 // GetUser returns the user with userID, deleted or not.
 func GetUser(tx *database.Tx, userID uuid.UUID) (User, error) {
 	var user User

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"io"
 	"net"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -21,6 +22,13 @@ var unavailableStatePrefixes = []string{
 	"08",  // connection exception
 	"53",  // insufficient resources
 	"57P", // shutdown or start in progress
+}
+
+// SQLSTATEs of a parameter that PostgreSQL cannot represent.
+var unstorableValueStates = []string{
+	"22003", // numeric value out of range
+	"22008", // datetime field overflow
+	"22021", // NUL or invalid UTF-8
 }
 
 // IsNotFound reports whether err means that a query for one row matched none.
@@ -63,6 +71,8 @@ func Classify(err error) *apperror.Error {
 		return appError
 	}
 	switch {
+	case isUnstorableValue(err):
+		return apperror.Wrap(err, api.ErrorCodeInvalidRequest, "a value is out of range or is not valid text")
 	case IsUnavailable(err):
 		return apperror.Wrap(err, api.ErrorCodeServiceUnavailable, "the database is unavailable")
 	case errors.Is(err, context.DeadlineExceeded), errors.Is(err, context.Canceled), errors.Is(err, sql.ErrTxDone):
@@ -70,4 +80,9 @@ func Classify(err error) *apperror.Error {
 	default:
 		return apperror.Wrap(err, api.ErrorCodeInternalError, "internal error")
 	}
+}
+
+func isUnstorableValue(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && slices.Contains(unstorableValueStates, postgresError.Code)
 }
