@@ -4,10 +4,10 @@ import {
   type LocaleService,
   parseLocale,
 } from '../../src/services/device/locale';
-import { createObservableValue } from '../standIns/observableValue';
+import { createObservable } from '../../src/utils/observable';
 import { browserStorage } from './browserStorage';
 
-export const layoutDirection = createObservableValue<'ltr' | 'rtl'>('ltr');
+export const layoutDirection = createObservable<'ltr' | 'rtl'>('ltr');
 
 function updateDocument(locale: Locale): void {
   layoutDirection.setValue(locale === 'ar' ? 'rtl' : 'ltr');

@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { createPreviewCallService } from '../call/createPreviewCallService';
 import { createFakeConnectivity } from '../standIns/fakeConnectivity';
 import { createFakeLocalNotifications } from '../standIns/fakeLocalNotifications';
 import type { DevelopmentServices } from '../testLogins/AppWithTestLogins';
@@ -40,6 +41,7 @@ export function createPreviewServices(
       startBackgroundFetch: async () => {},
       stopBackgroundFetch: async () => {},
     },
+    call: createPreviewCallService(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

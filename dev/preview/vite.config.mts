@@ -33,5 +33,7 @@ export default defineConfig(({ mode }) => ({
     outDir: resolvePath('../../build/preview'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
+    // The libraries' 'use client' directives mean nothing without server components.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));

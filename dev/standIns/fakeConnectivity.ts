@@ -2,7 +2,7 @@ import type {
   ConnectivityService,
   ConnectivityState,
 } from '../../src/services/device/connectivity';
-import { createObservableValue } from './observableValue';
+import { createObservable } from '../../src/utils/observable';
 
 export interface FakeConnectivity extends ConnectivityService {
   setState(state: ConnectivityState): void;
@@ -19,7 +19,7 @@ function buildState(isOnline: boolean): ConnectivityState {
 }
 
 export function createFakeConnectivity(isOnline: boolean): FakeConnectivity {
-  const state = createObservableValue(buildState(isOnline));
+  const state = createObservable(buildState(isOnline));
 
   return {
     getState: async () => state.getValue(),

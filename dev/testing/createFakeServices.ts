@@ -13,6 +13,7 @@ import type {
 } from '../../src/services/device/permissions';
 import type { KeyValueStorage } from '../../src/services/device/storage';
 import type { Services } from '../../src/services/services';
+import { ScriptedCallService } from '../call/scriptedCallService';
 import {
   createFakeConnectivity,
   type FakeConnectivity,
@@ -66,6 +67,7 @@ export interface FakeServices extends Services {
   connectivity: FakeConnectivity;
   localNotifications: FakeLocalNotifications;
   backgroundFetch: FakeBackgroundFetch;
+  call: ScriptedCallService;
 }
 
 export function createDeviceStorage(): DeviceStorage {
@@ -122,6 +124,7 @@ export function createFakeServices({
     crashReports: { setUserId: jest.fn(), reportError: jest.fn() },
     localNotifications: createFakeLocalNotifications(),
     backgroundFetch: createFakeBackgroundFetch(),
+    call: new ScriptedCallService(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

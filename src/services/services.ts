@@ -1,3 +1,4 @@
+import type { CallService } from './call/types';
 import type { BackgroundFetchService } from './device/backgroundFetch';
 import type { ConnectivityService } from './device/connectivity';
 import type { CrashReportService } from './device/crashReports';
@@ -32,5 +33,6 @@ export interface Services {
   crashReports: CrashReportService;
   localNotifications: LocalNotificationService;
   backgroundFetch: BackgroundFetchService;
+  call: CallService;
   DateTimePicker: DateTimePickerComponent;
 }
