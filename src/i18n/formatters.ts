@@ -17,7 +17,7 @@ export interface DoctorNames {
   full_name_en: string;
 }
 
-/** Display text in one locale. All times are Cairo time, and `now` is server time in epoch milliseconds. */
+/** Display text in one locale. All times are Cairo time, and `now` is server time. */
 export interface Formatters {
   /** "1,500" */
   formatNumber: (value: number) => string;
@@ -30,15 +30,15 @@ export interface Formatters {
   /** "9:00 AM" for the wall-clock time "09:00". */
   formatClockTime: (clockTime: string) => string;
   /** "Wed 13 Jan". With `now`: "Today", "Tomorrow" or "Yesterday" where one applies. */
-  formatDay: (instant: Instant, now?: number) => string;
+  formatDay: (instant: Instant, now?: Instant) => string;
   /** "Sunday 10 January" */
   formatLongDay: (instant: Instant) => string;
   /** "10 January 2027" */
   formatDate: (instant: Instant) => string;
   /** "Wed 13 Jan, 8:00 PM". With `now`: "Today, 8:00 PM". */
-  formatDateTime: (instant: Instant, now?: number) => string;
+  formatDateTime: (instant: Instant, now?: Instant) => string;
   /** As `formatDateTime`, for the middle of a sentence: "tomorrow, 8:00 PM". */
-  formatInlineDateTime: (instant: Instant, now: number) => string;
+  formatInlineDateTime: (instant: Instant, now: Instant) => string;
   /** "Sunday" or "Sun" for weekday 0. */
   formatWeekday: (weekday: number, width?: 'long' | 'short') => string;
   /** "8 minutes", "21 hours" or "3 days" */
@@ -71,7 +71,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
 
   const findRelativeDay = (
     instant: Instant,
-    now?: number,
+    now?: Instant,
   ): string | undefined => {
     switch (now === undefined ? null : getDayDifference(instant, now)) {
       case -1:
@@ -85,7 +85,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
     }
   };
 
-  const formatDay = (instant: Instant, now?: number): string =>
+  const formatDay = (instant: Instant, now?: Instant): string =>
     findRelativeDay(instant, now) ??
     formatPattern(instant, dayPatterns[locale]);
 

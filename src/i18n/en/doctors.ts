@@ -1,1 +1,75 @@
-export const doctors = {} as const;
+export const doctors = {
+  list: {
+    title: 'Find a doctor',
+    subtitle: 'Registered with the Medical Syndicate',
+    searchPlaceholder: 'Name or specialty',
+    specialties: 'Specialties',
+    allSpecialties: 'All',
+    offline: 'You’re offline. This is the saved list, and booking is paused.',
+  },
+  card: {
+    experience_one: '{{count, number}} year',
+    experience_other: '{{count, number}} years',
+    nextAvailable: 'Next available: {{day}}',
+    noSlots: 'No free times in the next two weeks',
+    allTimes: 'All times',
+  },
+  empty: {
+    specialtyTitle: 'No doctors in this specialty yet.',
+    specialtyMessage:
+      'A general practitioner can help, or tell you who to see.',
+    searchTitle: 'No doctors match',
+    searchMessage: 'Try another spelling, or fewer filters.',
+    directoryTitle: 'No doctors yet',
+    directoryMessage:
+      'Doctors appear here once we have verified their license. Check again soon.',
+    showAll: 'Show all doctors',
+  },
+  filters: {
+    title: 'Filters',
+    activeLabel: 'Filters, {{filterCount, number}} on',
+    availability: 'When',
+    anyDay: 'Any day',
+    availableToday: 'Available today',
+    sex: 'Doctor',
+    anySex: 'No preference',
+    female: 'Female doctor',
+    male: 'Male doctor',
+    maxFee: 'Highest fee',
+    anyFee: 'Any fee',
+    language: 'Language',
+    anyLanguage: 'Any language',
+    apply: 'Show doctors',
+    reset: 'Clear all',
+  },
+  detail: {
+    title: 'Doctor',
+    offline: 'You’re offline. Booking is paused until you reconnect.',
+    unavailableTitle: 'This doctor isn’t taking bookings',
+    unavailableMessage: 'Other verified doctors are ready to see you.',
+    findAnother: 'Find a doctor',
+  },
+  profile: {
+    syndicateNumber: 'Syndicate no. {{number}}',
+    verifiedSyndicateNumber: 'Syndicate no. {{number}}, verified',
+    experience: 'Experience',
+    fee: 'Fee',
+    visitLength: 'Video visit',
+    minutes: '{{minutes, number}} min',
+    languages: 'Speaks',
+  },
+  slots: {
+    title: 'Choose a time',
+    freeCount: '{{slotCount, number}} free',
+    noneFree: 'None',
+    emptyTitle: 'No free times right now',
+    emptyMessage:
+      'Nothing is free in the next two weeks. Check again tomorrow, or choose another doctor.',
+    periods: {
+      night: 'After midnight',
+      morning: 'Morning',
+      afternoon: 'Afternoon',
+      evening: 'Evening',
+    },
+  },
+} as const;

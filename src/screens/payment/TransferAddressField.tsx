@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { KeyboardTypeOptions } from 'react-native';
+import type { FieldProps } from '../../components/form/FieldFrame';
+import { TextField } from '../../components/form/TextField';
+import type { Schemas } from '../../services/api/types';
+
+const keyboardTypes: Record<Schemas['TransferMethod'], KeyboardTypeOptions> = {
+  instapay: 'email-address',
+  wallet: 'phone-pad',
+  // An IBAN has letters.
+  bank: 'default',
+};
+
+/** The address of a transfer's account, with the keyboard that `method` needs. */
+export function TransferAddressField<Values extends FieldValues, Output>({
+  method,
+  ...fieldProps
+}: FieldProps<Values, Output> & {
+  method: Schemas['TransferMethod'];
+}): ReactElement {
+  return (
+    <TextField
+      {...fieldProps}
+      direction="ltr"
+      keyboardType={keyboardTypes[method]}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Schemas } from '../services/api/types';
+import { toEpochMs } from './time';
+
+type Appointment = Schemas['Appointment'];
+
+/** `unavailable`: the status allows no call at any time. */
+export type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
+
+/** Compares the server's join window with `now`, which is server time in epoch milliseconds. */
+export function getJoinState(appointment: Appointment, now: number): JoinState {
+  if (
+    appointment.status !== 'confirmed' &&
+    appointment.status !== 'in_progress'
+  ) {
+    return 'unavailable';
+  }
+  if (now < toEpochMs(appointment.join_opens_at)) {
+    return 'not_open';
+  }
+  return now <= toEpochMs(appointment.join_closes_at) ? 'open' : 'closed';
+}
+
+export function hasChangeDeadlinePassed(
+  appointment: Appointment,
+  now: number,
+): boolean {
+  return now > toEpochMs(appointment.change_deadline_at);
+}
+
+/** True from the hold's deadline on, which is before the server's expiry job changes the status. */
+export function isHoldExpired(
+  { status, hold_expires_at }: Appointment,
+  now: number,
+): boolean {
+  const isOverdue =
+    hold_expires_at !== undefined && now >= toEpochMs(hold_expires_at);
+  return status === 'expired' || (status === 'pending_payment' && isOverdue);
+}
