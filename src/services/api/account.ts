@@ -9,10 +9,14 @@ import {
 
 import { useActiveSession } from '../../contexts/ActiveSessionContext';
 import { useApi } from '../../contexts/ApiContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { getCairoDate } from '../../utils/time';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
 type User = Schemas['User'];
+
+const EXPORT_TIMEOUT_MS = 60_000;
 
 const userKey = [...queryKeys.me, 'user'];
 const patientProfileKey = [...queryKeys.me, 'patient-profile'];
@@ -88,5 +92,37 @@ export function useDeletionPreview(): UseQueryResult<
     queryKey: [...queryKeys.appointments, 'deletion-preview'],
     queryFn: () => api.get('/me/deletion-preview'),
     gcTime: 0,
+  });
+}
+
+/** Downloads the patient's data and offers it to the share sheet as one JSON file. */
+export function useExportAccount(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { sharing } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const accountExport = await api.get('/me/export', { timeoutMs: EXPORT_TIMEOUT_MS });
+      await sharing.shareJsonFile({
+        baseName: `tammeni-${getCairoDate(accountExport.exported_at)}`,
+        content: JSON.stringify(accountExport, null, 2),
+      });
+    },
+  });
+}
+
+/** Saves `refundDestination` first, because the session ends with the account. */
+export function useDeleteAccount(): UseMutationResult<
+  void,
+  Error,
+  { refundDestination?: Schemas['RefundDestination'] }
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: async ({ refundDestination }) => {
+      if (refundDestination) {
+        await api.put('/me/refund-destination', { body: refundDestination });
+      }
+      await api.delete('/me');
+    },
   });
 }

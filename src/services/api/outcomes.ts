@@ -1,0 +1,135 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../contexts/ApiContext';
+import { cursorPaging, flattenPages } from './paging';
+import { queryKeys, useInvalidate } from './queryKeys';
+import type { Schemas } from './types';
+
+type Outcome = Schemas['Outcome'];
+type OutcomeList = Schemas['OutcomeList'];
+export type PagedOutcomes = UseInfiniteQueryResult<InfiniteData<OutcomeList>>;
+
+const recordKey = [...queryKeys.outcomes, 'record'];
+
+function getDetailKey(outcomeId: string): QueryKey {
+  return [...queryKeys.outcomes, 'detail', outcomeId];
+}
+
+function getVisitKey(appointmentId: string): QueryKey {
+  return [...queryKeys.outcomes, 'visit', appointmentId];
+}
+
+/** The signed-in patient's signed outcomes, newest first. */
+export function useRecord(): PagedOutcomes {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: recordKey,
+    queryFn: ({ pageParam }) => api.get('/outcomes', { query: { cursor: pageParam } }),
+    meta: { persist: true },
+  });
+}
+
+/**
+ * A patient's record as their doctor reads it. It fails with `record_not_shared` without a grant,
+ * and is never kept after its screen closes, because the patient can revoke access.
+ */
+export function useSharedRecord(patientId: string): PagedOutcomes {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: [...queryKeys.outcomes, 'shared', patientId],
+    queryFn: ({ pageParam }) =>
+      api.get('/outcomes', { query: { patient_id: patientId, cursor: pageParam } }),
+    gcTime: 0,
+  });
+}
+
+/** Starts from the patient's cached record, so a listed outcome opens offline. */
+export function useOutcome(outcomeId: string): UseQueryResult<Outcome> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getDetailKey(outcomeId),
+    queryFn: () => api.get('/outcomes/{id}', { path: { id: outcomeId } }),
+    initialData: () =>
+      flattenPages(queryClient.getQueryData<InfiniteData<OutcomeList>>(recordKey)).find(
+        outcome => outcome.id === outcomeId,
+      ),
+    gcTime: 0,
+  });
+}
+
+export interface VisitOutcomes {
+  draft?: Outcome;
+  /** The signed outcome that no correction has superseded. */
+  signed?: Outcome;
+}
+
+function selectVisitOutcomes(outcomes: Outcome[]): VisitOutcomes {
+  return {
+    draft: outcomes.find(outcome => outcome.status === 'draft'),
+    signed: outcomes.find(
+      outcome => outcome.status === 'signed' && outcome.superseded_by_outcome_id === undefined,
+    ),
+  };
+}
+
+/** What the signed-in doctor has written for one visit. */
+export function useVisitOutcomes(appointmentId: string): UseQueryResult<VisitOutcomes> {
+  const api = useApi();
+  return useQuery({
+    queryKey: getVisitKey(appointmentId),
+    queryFn: async () => {
+      const list = await api.get('/appointments/{id}/outcomes', { path: { id: appointmentId } });
+      return selectVisitOutcomes(list.items);
+    },
+    meta: { persist: true },
+  });
+}
+
+export function useSaveOutcomeDraft(
+  appointmentId: string,
+): UseMutationResult<Outcome, Error, Schemas['OutcomeRequest']> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // One scope runs the saves in order, so an earlier text cannot replace a later one.
+    scope: { id: `outcome-draft-${appointmentId}` },
+    mutationFn: body =>
+      api.post('/appointments/{id}/outcomes', { path: { id: appointmentId }, body }),
+    onSuccess: async draft => {
+      const queryKey = getVisitKey(appointmentId);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<VisitOutcomes>(queryKey, outcomes => ({ ...outcomes, draft }));
+    },
+  });
+}
+
+export function useDiscardOutcomeDraft(): UseMutationResult<undefined, Error, string> {
+  const api = useApi();
+  const invalidate = useInvalidate();
+  return useMutation({
+    mutationFn: id => api.delete('/outcomes/{id}', { path: { id } }),
+    onSuccess: () => invalidate('outcomes'),
+  });
+}
+
+export function useSignOutcome(): UseMutationResult<Outcome, Error, string> {
+  const api = useApi();
+  const invalidate = useInvalidate();
+  return useMutation({
+    mutationFn: id => api.post('/outcomes/{id}/sign', { path: { id } }),
+    onSuccess: () => invalidate('outcomes', 'appointments'),
+  });
+}

@@ -1,0 +1,33 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../contexts/ApiContext';
+import { queryKeys, useInvalidate } from './queryKeys';
+import type { Schemas } from './types';
+
+export function useScheduleCounts(): UseQueryResult<Schemas['ScheduleCounts']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.appointments, 'schedule-counts'],
+    queryFn: () => api.get('/me/schedule-counts'),
+    meta: { persist: true },
+  });
+}
+
+export type VisitAction = 'complete' | 'no-show' | 'absence';
+
+/** Closes a visit, or reports that the doctor cannot attend it. */
+export function useVisitAction(
+  appointmentId: string,
+): UseMutationResult<Schemas['Appointment'], Error, VisitAction> {
+  const api = useApi();
+  const invalidate = useInvalidate();
+  return useMutation({
+    mutationFn: action => api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),
+    onSuccess: () => invalidate('appointments'),
+  });
+}
