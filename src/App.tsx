@@ -6,6 +6,7 @@ import { ServerConnectionProvider } from './contexts/ApiContext';
 import { LocaleProvider } from './contexts/LocaleProvider';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SessionProvider } from './contexts/SessionContext';
+import { ErrorBoundary } from './routes/ErrorBoundary';
 import { RootNavigator } from './routes/RootNavigator';
 import type { Services } from './services/services';
 import { createThemedStyles } from './styles/theme';
@@ -23,7 +24,7 @@ export function App({ services }: Props): ReactElement {
           <LocaleProvider>
             <ServerConnectionProvider>
               <SessionProvider>
-                <RootNavigator />
+                <ErrorBoundary><RootNavigator /></ErrorBoundary>
               </SessionProvider>
             </ServerConnectionProvider>
           </LocaleProvider>

@@ -12,7 +12,7 @@ import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { PaymentScreen } from '../screens/payment/PaymentScreen';
 import { CareTeamScreen } from '../screens/record/CareTeamScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SettingsTabScreen } from '../screens/settings/SettingsScreen';
 import { renderAccountScreens, renderVisitScreens } from './sharedScreens';
 import { Stack, stackScreenOptions } from './Stack';
 import { renderTabBar, tabScreenOptions } from './TabBar';
@@ -47,7 +47,7 @@ function PatientTabs(): ReactElement {
       <Tab.Screen name="Appointments" component={AppointmentsScreen} />
       <Tab.Screen name="Messages" component={MessagesScreen} />
       <Tab.Screen name="Record" component={RecordScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Settings" component={SettingsTabScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
+import { ToastProvider } from '../components/Toast';
 import { ActiveSessionProvider } from '../contexts/ActiveSessionProvider';
 import { useServices } from '../contexts/ServicesContext';
 import { useCurrentUser, useSessionState } from '../contexts/SessionContext';
@@ -64,9 +65,9 @@ function renderSessionState(state: SessionState): ReactElement | null {
           key={state.session.storedUser.id}
           session={state.session}
         >
-          <SignedInProviders>
+          <ToastProvider><SignedInProviders>
             <SignedInNavigator />
-          </SignedInProviders>
+          </SignedInProviders></ToastProvider>
         </ActiveSessionProvider>
       );
   }

@@ -5,7 +5,6 @@ export const auth = {
     clearFees: 'اعرف السعر والمواعيد قبل الحجز',
     privateRecord: 'أنت تختار من يطّلع على سجلك',
     continueWith: { apple: 'المتابعة باستخدام Apple', google: 'المتابعة باستخدام Google' },
-    signInFailed: 'لم نتمكن من تسجيل دخولك. حاول مرة أخرى.',
     offline: 'اتصل بالإنترنت لتسجيل الدخول.',
     sessionExpired: 'انتهت جلستك. سجّل الدخول من جديد للمتابعة.',
     accountDeleted: 'تم حذف حسابك.',

@@ -21,8 +21,6 @@ export const record = {
     patient: 'الاسم',
     birthDate: 'تاريخ الميلاد',
     visit: 'تاريخ الكشف',
-    doctor: 'الطبيب',
-    doctor_female: 'الطبيبة',
     syndicateNumber: 'رقم القيد بالنقابة',
     signedAt: 'موقّعة في {{time}}',
     superseded: 'استُبدلت',

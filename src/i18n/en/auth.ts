@@ -5,7 +5,6 @@ export const auth = {
     clearFees: 'See the fee and times before you book',
     privateRecord: 'You choose who sees your record',
     continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
-    signInFailed: 'We couldn’t sign you in. Try again.',
     offline: 'Connect to the internet to sign in.',
     sessionExpired: 'Your session has ended. Sign in again to continue.',
     accountDeleted: 'Your account has been deleted.',

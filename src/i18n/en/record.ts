@@ -17,7 +17,6 @@ export const record = {
     patient: 'Patient',
     birthDate: 'Date of birth',
     visit: 'Visit',
-    doctor: 'Doctor',
     syndicateNumber: 'Syndicate no.',
     signedAt: 'Signed {{time}}',
     superseded: 'Superseded',

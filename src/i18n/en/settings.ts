@@ -22,6 +22,7 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Yes, sign out',
     message:
       'Everything saved on this phone is removed, including unsent messages. Your account stays as it is.',
   },

@@ -1,3 +1,70 @@
-export function RecordScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { MenuRow } from '../../components/MenuRow';
+import { PagedList } from '../../components/PagedList';
+import { TabScreen } from '../../components/TabScreen';
+import type { PatientTabScreenProps } from '../../routes/types';
+import { useCareTeam } from '../../services/api/careTeam';
+import { useRecord } from '../../services/api/outcomes';
+import { spacing } from '../../styles/tokens';
+import { OutcomeCard } from './OutcomeCard';
+
+export function RecordScreen({ navigation }: PatientTabScreenProps<'Record'>): ReactElement {
+  const { t } = useTranslation('record');
+  const recordQuery = useRecord();
+
+  return (
+    <TabScreen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      headerCard={<CareTeamSummary />}
+      isScrollable={false}
+      hasOfflineBanner={recordQuery.data !== undefined}
+    >
+      <PagedList
+        query={recordQuery}
+        keyExtractor={outcome => outcome.id}
+        renderItem={({ item }) => <OutcomeCard outcome={item} />}
+        empty={
+          <EmptyState
+            illustration="record"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('findDoctor'), onPress: () => navigation.navigate('Doctors') }}
+          />
+        }
+      />
+    </TabScreen>
+  );
 }
+
+function CareTeamSummary(): ReactElement {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  const count = useCareTeam().data?.filter(member => member.revoked_at === undefined).length;
+
+  function describeAccess(): string {
+    if (count === undefined) {
+      return t('careTeam.summaryUnknown');
+    }
+    return count === 0 ? t('careTeam.summaryEmpty') : t('careTeam.summary', { count });
+  }
+
+  return (
+    <Card style={styles.careTeamCard}>
+      <MenuRow
+        icon="people-outline"
+        label={t('careTeam.title')}
+        description={describeAccess()}
+        onPress={() => navigation.navigate('CareTeam')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ careTeamCard: { paddingVertical: spacing.md } });

@@ -17,7 +17,7 @@ import type { Schemas } from './types';
 
 type Outcome = Schemas['Outcome'];
 type OutcomeList = Schemas['OutcomeList'];
-export type PagedOutcomes = UseInfiniteQueryResult<InfiniteData<OutcomeList>>;
+export type PagedOutcomes = UseInfiniteQueryResult<Outcome[]>;
 
 const recordKey = [...queryKeys.outcomes, 'record'];
 
@@ -34,6 +34,7 @@ export function useRecord(): PagedOutcomes {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPaging,
+    select: flattenPages<Outcome>,
     queryKey: recordKey,
     queryFn: ({ pageParam }) => api.get('/outcomes', { query: { cursor: pageParam } }),
     meta: { persist: true },
@@ -48,6 +49,7 @@ export function useSharedRecord(patientId: string): PagedOutcomes {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPaging,
+    select: flattenPages<Outcome>,
     queryKey: [...queryKeys.outcomes, 'shared', patientId],
     queryFn: ({ pageParam }) =>
       api.get('/outcomes', { query: { patient_id: patientId, cursor: pageParam } }),
