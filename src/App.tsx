@@ -24,7 +24,9 @@ export function App({ services }: Props): ReactElement {
           <LocaleProvider>
             <ServerConnectionProvider>
               <SessionProvider>
-                <ErrorBoundary><RootNavigator /></ErrorBoundary>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
               </SessionProvider>
             </ServerConnectionProvider>
           </LocaleProvider>

@@ -17,7 +17,12 @@ export function TitledCard({ icon, title, children }: Props): ReactElement {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Icon name={icon} size={18} />
-        <Text role="heading" variant="label" color="primary" style={styles.title}>
+        <Text
+          role="heading"
+          variant="label"
+          color="primary"
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

@@ -1,4 +1,10 @@
-import { Component, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Component,
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
@@ -22,11 +28,22 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
     if (failure === null) {
       return this.props.children;
     }
-    return <CrashScreen error={failure.error} onReset={() => this.setState({ failure: null })} />;
+    return (
+      <CrashScreen
+        error={failure.error}
+        onReset={() => this.setState({ failure: null })}
+      />
+    );
   }
 }
 
-function CrashScreen({ error, onReset }: { error: unknown; onReset: () => void }): ReactElement {
+function CrashScreen({
+  error,
+  onReset,
+}: {
+  error: unknown;
+  onReset: () => void;
+}): ReactElement {
   const { t } = useTranslation('navigation');
   const { crashReports, splash } = useServices();
 

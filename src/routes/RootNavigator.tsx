@@ -65,9 +65,11 @@ function renderSessionState(state: SessionState): ReactElement | null {
           key={state.session.storedUser.id}
           session={state.session}
         >
-          <ToastProvider><SignedInProviders>
-            <SignedInNavigator />
-          </SignedInProviders></ToastProvider>
+          <ToastProvider>
+            <SignedInProviders>
+              <SignedInNavigator />
+            </SignedInProviders>
+          </ToastProvider>
         </ActiveSessionProvider>
       );
   }

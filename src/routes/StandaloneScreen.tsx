@@ -6,7 +6,9 @@ import { useTheme } from '../styles/theme';
 import { spacing } from '../styles/tokens';
 
 /** The frame of a screen that shows outside every navigator. */
-export function StandaloneScreen({ children }: PropsWithChildren): ReactElement {
+export function StandaloneScreen({
+  children,
+}: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const { isDark } = useTheme();
   return (

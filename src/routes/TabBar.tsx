@@ -1,4 +1,7 @@
-import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,28 +21,39 @@ const MAX_BADGE_COUNT = 99;
 /** Five labels must stay on one row at 320 pt. */
 const MAX_FONT_SCALE = 1.15;
 
-const tabIcons: Record<TabName, { selected: IconName; unselected: IconName }> = {
-  Doctors: { selected: 'medkit', unselected: 'medkit-outline' },
-  Appointments: { selected: 'calendar', unselected: 'calendar-outline' },
-  Messages: { selected: 'chatbubbles', unselected: 'chatbubbles-outline' },
-  Record: { selected: 'document-text', unselected: 'document-text-outline' },
-  Settings: { selected: 'settings', unselected: 'settings-outline' },
-  Schedule: { selected: 'calendar', unselected: 'calendar-outline' },
-  DoctorProfile: { selected: 'person', unselected: 'person-outline' },
-};
+const tabIcons: Record<TabName, { selected: IconName; unselected: IconName }> =
+  {
+    Doctors: { selected: 'medkit', unselected: 'medkit-outline' },
+    Appointments: { selected: 'calendar', unselected: 'calendar-outline' },
+    Messages: { selected: 'chatbubbles', unselected: 'chatbubbles-outline' },
+    Record: { selected: 'document-text', unselected: 'document-text-outline' },
+    Settings: { selected: 'settings', unselected: 'settings-outline' },
+    Schedule: { selected: 'calendar', unselected: 'calendar-outline' },
+    DoctorProfile: { selected: 'person', unselected: 'person-outline' },
+  };
 
-export const tabScreenOptions: BottomTabNavigationOptions = { headerShown: false };
+export const tabScreenOptions: BottomTabNavigationOptions = {
+  headerShown: false,
+};
 
 export function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const unreadMessageCount = 0;
 
   function selectTab(route: (typeof state.routes)[number]): void {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     if (!event.defaultPrevented) {
       navigation.navigate(route.name);
     }
@@ -67,7 +81,12 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): ReactElement {
+function TabButton({
+  name,
+  isSelected,
+  unreadCount,
+  onPress,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('navigation');
   const { formatNumber } = useFormatters();
@@ -77,22 +96,38 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
   return (
     <Touchable
       role="tab"
-      aria-label={unreadCount > 0 ? t('unreadTab', { label, unreadCount }) : label}
+      aria-label={
+        unreadCount > 0 ? t('unreadTab', { label, unreadCount }) : label
+      }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
       <View>
-        <Icon name={tabIcons[name][isSelected ? 'selected' : 'unselected']} size={24} color={color} />
+        <Icon
+          name={tabIcons[name][isSelected ? 'selected' : 'unselected']}
+          size={24}
+          color={color}
+        />
         {unreadCount > 0 && (
           <View style={styles.badge}>
-            <Text variant="captionBold" color="onCall" align="center" allowFontScaling={false}>
+            <Text
+              variant="captionBold"
+              color="onCall"
+              align="center"
+              allowFontScaling={false}
+            >
               {formatNumber(Math.min(unreadCount, MAX_BADGE_COUNT))}
             </Text>
           </View>
         )}
       </View>
-      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

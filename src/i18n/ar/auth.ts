@@ -4,7 +4,10 @@ export const auth = {
     verifiedDoctors: 'نراجع ترخيص كل طبيب',
     clearFees: 'اعرف السعر والمواعيد قبل الحجز',
     privateRecord: 'أنت تختار من يطّلع على سجلك',
-    continueWith: { apple: 'المتابعة باستخدام Apple', google: 'المتابعة باستخدام Google' },
+    continueWith: {
+      apple: 'المتابعة باستخدام Apple',
+      google: 'المتابعة باستخدام Google',
+    },
     offline: 'اتصل بالإنترنت لتسجيل الدخول.',
     sessionExpired: 'انتهت جلستك. سجّل الدخول من جديد للمتابعة.',
     accountDeleted: 'تم حذف حسابك.',
@@ -23,7 +26,8 @@ export const auth = {
     },
     doctor: {
       title: 'أنا طبيب أو طبيبة',
-      description: 'أرسل ترخيص المزاولة، وحدّد سعر الكشف ومواعيدك، واستقبل مرضاك.',
+      description:
+        'أرسل ترخيص المزاولة، وحدّد سعر الكشف ومواعيدك، واستقبل مرضاك.',
     },
     changeable: 'يمكنك تغيير اختيارك من الإعدادات قبل حفظ بياناتك.',
     chooseFirst: 'اختر نوع حسابك للمتابعة',

@@ -20,7 +20,8 @@ export const record = {
     syndicateNumber: 'Syndicate no.',
     signedAt: 'Signed {{time}}',
     superseded: 'Superseded',
-    supersededNotice: 'A signed correction has replaced this outcome. Do not follow this version.',
+    supersededNotice:
+      'A signed correction has replaced this outcome. Do not follow this version.',
     openCorrection: 'Open the correction',
     correction: 'Correction',
     correctionNotice: 'This outcome corrects an earlier one.',
@@ -35,8 +36,10 @@ export const record = {
     summary_one: '{{count, number}} doctor has access',
     summary_other: '{{count, number}} doctors have access',
     summaryUnknown: 'Choose who can see your record',
-    intro: 'Only these doctors can read your record. Booking a visit gives that doctor access.',
-    emptyMessage: 'When you book a visit, that doctor can read your record until you say otherwise.',
+    intro:
+      'Only these doctors can read your record. Booking a visit gives that doctor access.',
+    emptyMessage:
+      'When you book a visit, that doctor can read your record until you say otherwise.',
     hasAccess: 'Has access',
     noAccess: 'No access',
     grantedOn: 'Access since',

@@ -12,17 +12,22 @@ export const schedule = {
   empty: {
     upcoming: {
       title: 'No upcoming visits',
-      message: 'When a patient books one of your free times, the visit appears here.',
+      message:
+        'When a patient books one of your free times, the visit appears here.',
     },
     to_sign: {
       title: 'Nothing to sign',
       message: 'Visits that still need a signed outcome appear here.',
     },
-    past: { title: 'No past visits', message: 'Visits appear here once they are over.' },
+    past: {
+      title: 'No past visits',
+      message: 'Visits appear here once they are over.',
+    },
     setHours: 'Set your hours',
     unverified: {
       title: 'Patients can’t book you yet',
-      message: 'Your visits appear here once our team has verified your credentials.',
+      message:
+        'Your visits appear here once our team has verified your credentials.',
       action: 'Open your profile',
     },
   },
@@ -35,9 +40,11 @@ export const schedule = {
     reason: 'Reason for the visit',
     joinOpensAt: 'Join opens {{time}}',
     notices: {
-      unpaid: 'The time is held. The visit is confirmed once the patient’s transfer is.',
+      unpaid:
+        'The time is held. The visit is confirmed once the patient’s transfer is.',
       waiting: 'The patient is waiting in the call.',
-      absent: 'You told us you can’t attend. Our team is arranging another doctor or a refund.',
+      absent:
+        'You told us you can’t attend. Our team is arranging another doctor or a refund.',
       patientNotJoined:
         'The patient hasn’t joined. If you are in the call at {{time}} or later, you can mark a no-show.',
       held: 'When you have finished, mark the visit as completed and write its outcome.',
@@ -49,14 +56,16 @@ export const schedule = {
     complete: {
       action: 'Mark as completed',
       title: 'Is the visit over?',
-      message: 'Neither of you can rejoin the call afterwards. Messages stay open for 14 days.',
+      message:
+        'Neither of you can rejoin the call afterwards. Messages stay open for 14 days.',
       confirm: 'Yes, it’s completed',
       done: 'Visit completed',
     },
     'no-show': {
       action: 'Mark as no-show',
       title: 'The patient didn’t come?',
-      message: 'The visit closes, the patient is told, and the fee is not refunded.',
+      message:
+        'The visit closes, the patient is told, and the fee is not refunded.',
       confirm: 'Yes, mark as no-show',
       done: 'Marked as a no-show',
     },
@@ -100,14 +109,17 @@ export const schedule = {
     preview: 'Preview',
     discard: 'Discard the draft',
     discardTitle: 'Discard this draft?',
-    discardMessage: 'What you wrote here is deleted. Signed outcomes are not affected.',
+    discardMessage:
+      'What you wrote here is deleted. Signed outcomes are not affected.',
     discardConfirm: 'Yes, discard it',
     lockedTitle: 'This outcome is signed',
-    lockedMessage: 'A signed outcome can’t be edited. To change it, write a correction.',
+    lockedMessage:
+      'A signed outcome can’t be edited. To change it, write a correction.',
   },
   preview: {
     title: 'Preview',
-    notice: 'This is what the patient will see. Once signed, it can’t be edited.',
+    notice:
+      'This is what the patient will see. Once signed, it can’t be edited.',
     sign: 'Sign',
     confirmTitle: 'Sign this outcome?',
     confirmMessage:

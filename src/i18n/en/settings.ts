@@ -6,7 +6,11 @@ export const settings = {
   editProfile: 'Edit profile',
   changeRole: 'Change account type',
   roles: { patient: 'Patient', doctor: 'Doctor' },
-  sections: { preferences: 'Preferences', privacy: 'Your data', account: 'Account' },
+  sections: {
+    preferences: 'Preferences',
+    privacy: 'Your data',
+    account: 'Account',
+  },
   language: 'Language',
   languageNames: { ar: 'العربية', en: 'English' },
   languageRestart: 'The app restarts to change the language.',
@@ -52,12 +56,15 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    warning: 'This can’t be undone. If you sign in again, you start with a new, empty account.',
+    warning:
+      'This can’t be undone. If you sign in again, you start with a new, empty account.',
     effectsTitle: 'What happens',
     appointments_one: 'Your upcoming appointment is cancelled.',
-    appointments_other: 'Your {{count, number}} upcoming appointments are cancelled.',
+    appointments_other:
+      'Your {{count, number}} upcoming appointments are cancelled.',
     patientsRefunded: 'Patients who have paid are told and refunded.',
-    refund: 'We refund {{amount}} to you, once any receipt in review is confirmed.',
+    refund:
+      'We refund {{amount}} to you, once any receipt in review is confirmed.',
     removed: {
       patient:
         'Your profile, messages, images, visit reasons and care team are deleted, with everything saved on this phone.',
@@ -66,11 +73,13 @@ export const settings = {
       other: 'Your account is deleted, with everything saved on this phone.',
     },
     retainedTitle: 'What we keep',
-    retained: 'Signed outcomes and basic payment records are retained, as the law requires.',
+    retained:
+      'Signed outcomes and basic payment records are retained, as the law requires.',
     refundTitle: 'Where should we send your money?',
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
-    confirmMessage: 'Your appointments are cancelled and your data is deleted right away.',
+    confirmMessage:
+      'Your appointments are cancelled and your data is deleted right away.',
     confirmAction: 'Yes, delete it',
     keep: 'Keep my account',
   },

@@ -39,7 +39,11 @@ interface Props {
   onSaved: () => void;
 }
 
-export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): ReactElement {
+export function PatientProfileForm({
+  profile,
+  slotStartsAt,
+  onSaved,
+}: Props): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { formatDate, formatInlineDateTime } = useFormatters();
   const navigation = useNavigation();
@@ -62,7 +66,9 @@ export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): R
   }, [saveProfile.isSuccess]);
 
   const submitForm = handleSubmit(request =>
-    saveProfile.mutate(request, { onError: error => applyFieldErrors(error, setError) }),
+    saveProfile.mutate(request, {
+      onError: error => applyFieldErrors(error, setError),
+    }),
   );
 
   return (
@@ -73,7 +79,11 @@ export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): R
         <>
           <ErrorNotice error={saveProfile.error} />
           <Button
-            label={slotStartsAt ? t('profile.saveAndContinue') : t('common:actions.save')}
+            label={
+              slotStartsAt
+                ? t('profile.saveAndContinue')
+                : t('common:actions.save')
+            }
             isDisabled={!isOnline}
             isLoading={saveProfile.isPending}
             onPress={() => void submitForm()}
@@ -86,7 +96,9 @@ export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): R
           tone="primary"
           message={
             slotStartsAt
-              ? t('profile.bookingIntro', { time: formatInlineDateTime(slotStartsAt, now) })
+              ? t('profile.bookingIntro', {
+                  time: formatInlineDateTime(slotStartsAt, now),
+                })
               : t('profile.intro')
           }
         />
@@ -131,10 +143,16 @@ export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): R
       <Card>
         {profile ? (
           <Text variant="bodySmall" color="textMuted">
-            {t('profile.consentedOn', { date: formatDate(profile.consented_at) })}
+            {t('profile.consentedOn', {
+              date: formatDate(profile.consented_at),
+            })}
           </Text>
         ) : (
-          <CheckboxField control={control} name="has_consented" label={t('profile.consent')} />
+          <CheckboxField
+            control={control}
+            name="has_consented"
+            label={t('profile.consent')}
+          />
         )}
         <Button
           variant="text"
@@ -144,12 +162,16 @@ export function PatientProfileForm({ profile, slotStartsAt, onSaved }: Props): R
           onPress={() => navigation.navigate('Privacy')}
         />
       </Card>
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && !saveProfile.isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={formState.isDirty && !saveProfile.isSuccess}
+      />
     </Screen>
   );
 }
 
-function getInitialValues(profile: Schemas['PatientProfile'] | undefined): PatientProfileValues {
+function getInitialValues(
+  profile: Schemas['PatientProfile'] | undefined,
+): PatientProfileValues {
   return {
     full_name: profile?.full_name ?? '',
     birth_date: profile?.birth_date ?? '',

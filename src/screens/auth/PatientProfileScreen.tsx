@@ -30,11 +30,18 @@ export function PatientProfileScreen({
   }
 
   if (!isEditing) {
-    return <PatientProfileForm slotStartsAt={booking?.startsAt} onSaved={leaveScreen} />;
+    return (
+      <PatientProfileForm
+        slotStartsAt={booking?.startsAt}
+        onSaved={leaveScreen}
+      />
+    );
   }
   return (
     <QueryScreen title={t('profile.editTitle')} query={profileQuery}>
-      {profile => <PatientProfileForm profile={profile} onSaved={leaveScreen} />}
+      {profile => (
+        <PatientProfileForm profile={profile} onSaved={leaveScreen} />
+      )}
     </QueryScreen>
   );
 }

@@ -23,7 +23,9 @@ type Role = Schemas['Role'];
 
 const ROLES: Role[] = ['patient', 'doctor'];
 
-export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>): ReactElement {
+export function RoleChoiceScreen({
+  navigation,
+}: ScreenProps<'RoleChoice'>): ReactElement {
   const { t } = useTranslation(['auth', 'common', 'settings']);
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -56,7 +58,11 @@ export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>): Rea
         <>
           <ErrorNotice error={updateUser.error} />
           <Button
-            label={selectedRole === null ? t('role.chooseFirst') : t('common:actions.continue')}
+            label={
+              selectedRole === null
+                ? t('role.chooseFirst')
+                : t('common:actions.continue')
+            }
             isDisabled={selectedRole === null || !isOnline}
             isLoading={updateUser.isPending}
             onPress={saveRole}
@@ -70,7 +76,11 @@ export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>): Rea
           {t('role.subtitle')}
         </Text>
       </View>
-      <View role="radiogroup" aria-label={t('role.subtitle')} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('role.subtitle')}
+        style={styles.options}
+      >
         {ROLES.map(role => (
           <RoleOption
             key={role}
@@ -93,12 +103,19 @@ interface RoleOptionProps {
   onPress: () => void;
 }
 
-function RoleOption({ role, isSelected, onPress }: RoleOptionProps): ReactElement {
+function RoleOption({
+  role,
+  isSelected,
+  onPress,
+}: RoleOptionProps): ReactElement {
   const { t } = useTranslation('auth');
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
       <Card isHighlighted={isSelected} style={styles.option}>
-        <IconCircle icon={role === 'patient' ? 'person-outline' : 'medkit-outline'} size={48} />
+        <IconCircle
+          icon={role === 'patient' ? 'person-outline' : 'medkit-outline'}
+          size={48}
+        />
         <View style={styles.optionText}>
           <Text variant="heading">{t(`role.${role}.title`)}</Text>
           <Text variant="bodySmall" color="textMuted">
@@ -116,7 +133,11 @@ function RoleOption({ role, isSelected, onPress }: RoleOptionProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   options: { gap: spacing.md },
   option: { flexDirection: 'row', alignItems: 'center' },
   optionText: { flex: 1 },

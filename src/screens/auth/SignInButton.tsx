@@ -20,13 +20,23 @@ interface Props {
   onPress: () => void;
 }
 
-export function SignInButton({ provider, isLoading, isDisabled, onPress }: Props): ReactElement {
+export function SignInButton({
+  provider,
+  isLoading,
+  isDisabled,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation('auth');
   const { isDark } = useTheme();
-  const { fill, border, label } = signInButtonColors[provider][isDark ? 'dark' : 'light'];
+  const { fill, border, label } =
+    signInButtonColors[provider][isDark ? 'dark' : 'light'];
   const text = t(`welcome.continueWith.${provider}`);
   const mark =
-    provider === 'apple' ? <Ionicons name="logo-apple" size={MARK_SIZE} color={label} /> : <GoogleMark />;
+    provider === 'apple' ? (
+      <Ionicons name="logo-apple" size={MARK_SIZE} color={label} />
+    ) : (
+      <GoogleMark />
+    );
 
   return (
     <Touchable
@@ -40,8 +50,14 @@ export function SignInButton({ provider, isLoading, isDisabled, onPress }: Props
         isDisabled && !isLoading && styles.disabled,
       ]}
     >
-      <View aria-hidden>{isLoading ? <ActivityIndicator color={label} /> : mark}</View>
-      <Text variant="heading" align="center" style={[styles.label, { color: label }]}>
+      <View aria-hidden>
+        {isLoading ? <ActivityIndicator color={label} /> : mark}
+      </View>
+      <Text
+        variant="heading"
+        align="center"
+        style={[styles.label, { color: label }]}
+      >
         {text}
       </Text>
     </Touchable>

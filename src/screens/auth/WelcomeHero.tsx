@@ -38,7 +38,10 @@ export function WelcomeHero(): ReactElement {
       <View style={styles.brand}>
         <View style={styles.logo}>
           {RING_DIAMETERS.map(diameter => (
-            <View key={diameter} style={[styles.ring, { width: diameter, height: diameter }]} />
+            <View
+              key={diameter}
+              style={[styles.ring, { width: diameter, height: diameter }]}
+            />
           ))}
           <Logo />
         </View>
@@ -72,8 +75,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.onHeader,
     borderRadius: radius.pill,
   },
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  logo: { alignItems: 'center', justifyContent: 'center', marginBottom: spacing.md },
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  logo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+  },
   ring: {
     position: 'absolute',
     borderRadius: radius.pill,

@@ -26,14 +26,17 @@ const BENEFITS = [
   { key: 'privateRecord', icon: 'lock-closed-outline' },
 ] as const;
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common', 'settings']);
   const insets = useSafeAreaInsets();
   const { identity } = useServices();
   const session = useSession();
   const isOnline = useIsOnline();
-  const [pendingProvider, setPendingProvider] = useState<IdentityProvider | null>(null);
+  const [pendingProvider, setPendingProvider] =
+    useState<IdentityProvider | null>(null);
   const [signInError, setSignInError] = useState<unknown>(null);
 
   async function signIn(provider: IdentityProvider): Promise<void> {
@@ -49,10 +52,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   }
 
   return (
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      style={styles.screen}
+      contentContainerStyle={styles.content}
+    >
       <FocusedStatusBar isOnDarkBackground />
       <WelcomeHero />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <View
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} style={styles.benefit}>
             <IconCircle icon={icon} size={36} />
@@ -60,7 +69,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </View>
         ))}
         <View style={styles.actions}>
-          {signInError ? <ErrorNotice error={signInError} /> : <SignOutNotice />}
+          {signInError ? (
+            <ErrorNotice error={signInError} />
+          ) : (
+            <SignOutNotice />
+          )}
           <OfflineBanner message={t('welcome.offline')} />
           {identity.availableProviders.map(provider => (
             <SignInButton
@@ -76,7 +89,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text variant="caption" color="textMuted">
             {t('common:emergency')}
           </Text>
-          <Touchable role="link" onPress={() => navigation.navigate('Privacy')} style={styles.link}>
+          <Touchable
+            role="link"
+            onPress={() => navigation.navigate('Privacy')}
+            style={styles.link}
+          >
             <Text variant="captionBold" color="primary" align="center">
               {t('settings:privacy.title')}
             </Text>

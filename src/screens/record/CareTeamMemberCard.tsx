@@ -16,7 +16,11 @@ import { useGrantAccess, useRevokeAccess } from '../../services/api/careTeam';
 import type { Schemas } from '../../services/api/types';
 import { MINUTE_MS } from '../../utils/time';
 
-export function CareTeamMemberCard({ member }: { member: Schemas['CareTeamMember'] }): ReactElement {
+export function CareTeamMemberCard({
+  member,
+}: {
+  member: Schemas['CareTeamMember'];
+}): ReactElement {
   const { t } = useTranslation('record');
   const { formatDate, formatDateTime, formatDoctorName } = useFormatters();
   const showToast = useToast();
@@ -26,7 +30,10 @@ export function CareTeamMemberCard({ member }: { member: Schemas['CareTeamMember
   const revokeAccess = useRevokeAccess(member.doctor_id);
   const [isConfirming, setIsConfirming] = useState(false);
   const hasAccess = member.revoked_at === undefined;
-  const textOptions = { name: formatDoctorName(member.doctor), context: member.doctor.sex };
+  const textOptions = {
+    name: formatDoctorName(member.doctor),
+    context: member.doctor.sex,
+  };
 
   function openConfirmation(): void {
     revokeAccess.reset();
@@ -43,7 +50,9 @@ export function CareTeamMemberCard({ member }: { member: Schemas['CareTeamMember
   }
 
   function grantAgain(): void {
-    grantAccess.mutate(undefined, { onSuccess: () => showToast(t('careTeam.granted', textOptions)) });
+    grantAccess.mutate(undefined, {
+      onSuccess: () => showToast(t('careTeam.granted', textOptions)),
+    });
   }
 
   return (
@@ -53,7 +62,10 @@ export function CareTeamMemberCard({ member }: { member: Schemas['CareTeamMember
         trailing={
           <Badge
             tone={hasAccess ? 'success' : 'neutral'}
-            label={t(hasAccess ? 'careTeam.hasAccess' : 'careTeam.noAccess', textOptions)}
+            label={t(
+              hasAccess ? 'careTeam.hasAccess' : 'careTeam.noAccess',
+              textOptions,
+            )}
           />
         }
       />
@@ -84,7 +96,7 @@ export function CareTeamMemberCard({ member }: { member: Schemas['CareTeamMember
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
-        title={t('careTeam.revokeTitle', textOptions)}
+        title={t('careTeam.revokeTitle', { name: textOptions.name })}
         message={t('careTeam.revokeMessage', textOptions)}
         confirmLabel={t('careTeam.revokeConfirm')}
         isLoading={revokeAccess.isPending}

@@ -9,19 +9,29 @@ import type { ScreenProps } from '../../routes/types';
 import { useCareTeam } from '../../services/api/careTeam';
 import { CareTeamMemberCard } from './CareTeamMemberCard';
 
-export function CareTeamScreen({ navigation }: ScreenProps<'CareTeam'>): ReactElement {
+export function CareTeamScreen({
+  navigation,
+}: ScreenProps<'CareTeam'>): ReactElement {
   const { t } = useTranslation('record');
   const query = useCareTeam();
 
   return (
-    <Screen title={t('careTeam.title')} isScrollable={false} hasOfflineBanner={query.data !== undefined}>
+    <Screen
+      title={t('careTeam.title')}
+      isScrollable={false}
+      hasOfflineBanner={query.data !== undefined}
+    >
       <PagedList
         query={query}
         keyExtractor={member => member.doctor_id}
         renderItem={({ item }) => <CareTeamMemberCard member={item} />}
         header={
           query.data?.length ? (
-            <Notice tone="primary" icon="lock-closed-outline" message={t('careTeam.intro')} />
+            <Notice
+              tone="primary"
+              icon="lock-closed-outline"
+              message={t('careTeam.intro')}
+            />
           ) : undefined
         }
         empty={
@@ -31,7 +41,8 @@ export function CareTeamScreen({ navigation }: ScreenProps<'CareTeam'>): ReactEl
             message={t('careTeam.emptyMessage')}
             action={{
               label: t('findDoctor'),
-              onPress: () => navigation.popTo('PatientTabs', { screen: 'Doctors' }),
+              onPress: () =>
+                navigation.popTo('PatientTabs', { screen: 'Doctors' }),
             }}
           />
         }

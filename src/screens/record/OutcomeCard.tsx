@@ -16,7 +16,11 @@ import { spacing } from '../../styles/tokens';
 type Outcome = Schemas['Outcome'];
 
 /** A signed outcome in a list. A press opens it. */
-export const OutcomeCard = memo(function OutcomeCard({ outcome }: { outcome: Outcome }): ReactElement {
+export const OutcomeCard = memo(function OutcomeCard({
+  outcome,
+}: {
+  outcome: Outcome;
+}): ReactElement {
   const { t } = useTranslation('record');
   const { formatDate, formatDetails } = useFormatters();
   const navigation = useNavigation();
@@ -24,7 +28,9 @@ export const OutcomeCard = memo(function OutcomeCard({ outcome }: { outcome: Out
   const count = outcome.prescriptions.length;
 
   return (
-    <Card onPress={() => navigation.navigate('Outcome', { outcomeId: outcome.id })}>
+    <Card
+      onPress={() => navigation.navigate('Outcome', { outcomeId: outcome.id })}
+    >
       <DoctorSummary
         doctor={{ ...outcome.doctor, is_verified: true }}
         trailing={<VersionBadge outcome={outcome} />}

@@ -16,7 +16,11 @@ import { radius, spacing } from '../../styles/tokens';
 import { formatSigningTime } from './outcomeText';
 
 /** The read-only content of an outcome, as the patient sees it. Empty sections are left out. */
-export function OutcomeDocument({ outcome }: { outcome: Schemas['Outcome'] }): ReactElement {
+export function OutcomeDocument({
+  outcome,
+}: {
+  outcome: Schemas['Outcome'];
+}): ReactElement {
   const { t } = useTranslation('record');
   const formatters = useFormatters();
 
@@ -62,7 +66,11 @@ export function OutcomeDocument({ outcome }: { outcome: Schemas['Outcome'] }): R
         </TitledCard>
       )}
       <Card>
-        <InfoRow icon="person-outline" label={t('outcome.patient')} value={outcome.patient_name} />
+        <InfoRow
+          icon="person-outline"
+          label={t('outcome.patient')}
+          value={outcome.patient_name}
+        />
         <InfoRow
           icon="gift-outline"
           label={t('outcome.birthDate')}
@@ -83,7 +91,11 @@ export function OutcomeDocument({ outcome }: { outcome: Schemas['Outcome'] }): R
   );
 }
 
-function PrescriptionRow({ prescription }: { prescription: Schemas['Prescription'] }): ReactElement {
+function PrescriptionRow({
+  prescription,
+}: {
+  prescription: Schemas['Prescription'];
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.prescription}>
@@ -92,14 +104,24 @@ function PrescriptionRow({ prescription }: { prescription: Schemas['Prescription
           {prescription.drug}
         </Text>
         {prescription.dose !== '' && (
-          <Text variant="bodySmall" color="textMuted" direction="content" align="start">
+          <Text
+            variant="bodySmall"
+            color="textMuted"
+            direction="content"
+            align="start"
+          >
             {prescription.dose}
           </Text>
         )}
       </View>
       {prescription.duration !== '' && (
         <View style={styles.duration}>
-          <Text variant="label" color="primary" direction="content" align="center">
+          <Text
+            variant="label"
+            color="primary"
+            direction="content"
+            align="center"
+          >
             {prescription.duration}
           </Text>
         </View>

@@ -22,12 +22,16 @@ import { formatOutcomeText } from './outcomeText';
 type Outcome = Schemas['Outcome'];
 
 /** A signed outcome, for its patient and for the doctors on their care team. */
-export function OutcomeScreen({ navigation, route }: ScreenProps<'Outcome'>): ReactElement {
+export function OutcomeScreen({
+  navigation,
+  route,
+}: ScreenProps<'Outcome'>): ReactElement {
   const { t } = useTranslation('record');
   const user = useCurrentUser();
   const query = useOutcome(route.params.outcomeId);
   // Loaded data survives a failed refetch, but must not survive the end of a grant.
-  const isAccessDenied = isApiError(query.error) && [403, 404].includes(query.error.status ?? 0);
+  const isAccessDenied =
+    isApiError(query.error) && [403, 404].includes(query.error.status ?? 0);
 
   return (
     <QueryScreen
@@ -45,7 +49,11 @@ export function OutcomeScreen({ navigation, route }: ScreenProps<'Outcome'>): Re
               isOwnRecord && (
                 <Button
                   label={t('outcome.bookFollowUp')}
-                  onPress={() => navigation.navigate('DoctorDetail', { doctorId: outcome.doctor.id })}
+                  onPress={() =>
+                    navigation.navigate('DoctorDetail', {
+                      doctorId: outcome.doctor.id,
+                    })
+                  }
                 />
               )
             }
@@ -72,14 +80,23 @@ function ShareButton({ outcome }: { outcome: Outcome }): ReactElement {
       .catch((error: unknown) => showToast(getErrorMessage(error), 'danger'));
   }
 
-  return <IconButton icon="share-outline" label={t('outcome.share')} onPress={shareOutcome} />;
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('outcome.share')}
+      onPress={shareOutcome}
+    />
+  );
 }
 
 /** Links an outcome to the correction that replaced it, or to the one that it corrects. */
 function VersionNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
   const { t } = useTranslation('record');
   const navigation = useNavigation<ScreenProps<'Outcome'>['navigation']>();
-  const { superseded_by_outcome_id: correctionId, corrects_outcome_id: originalId } = outcome;
+  const {
+    superseded_by_outcome_id: correctionId,
+    corrects_outcome_id: originalId,
+  } = outcome;
 
   if (correctionId !== undefined) {
     return (
@@ -89,7 +106,8 @@ function VersionNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
         message={t('outcome.supersededNotice')}
         action={{
           label: t('outcome.openCorrection'),
-          onPress: () => navigation.replace('Outcome', { outcomeId: correctionId }),
+          onPress: () =>
+            navigation.replace('Outcome', { outcomeId: correctionId }),
         }}
       />
     );

@@ -14,7 +14,9 @@ import { useRecord } from '../../services/api/outcomes';
 import { spacing } from '../../styles/tokens';
 import { OutcomeCard } from './OutcomeCard';
 
-export function RecordScreen({ navigation }: PatientTabScreenProps<'Record'>): ReactElement {
+export function RecordScreen({
+  navigation,
+}: PatientTabScreenProps<'Record'>): ReactElement {
   const { t } = useTranslation('record');
   const recordQuery = useRecord();
 
@@ -35,7 +37,10 @@ export function RecordScreen({ navigation }: PatientTabScreenProps<'Record'>): R
             illustration="record"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('findDoctor'), onPress: () => navigation.navigate('Doctors') }}
+            action={{
+              label: t('findDoctor'),
+              onPress: () => navigation.navigate('Doctors'),
+            }}
           />
         }
       />
@@ -46,13 +51,17 @@ export function RecordScreen({ navigation }: PatientTabScreenProps<'Record'>): R
 function CareTeamSummary(): ReactElement {
   const { t } = useTranslation('record');
   const navigation = useNavigation();
-  const count = useCareTeam().data?.filter(member => member.revoked_at === undefined).length;
+  const count = useCareTeam().data?.filter(
+    member => member.revoked_at === undefined,
+  ).length;
 
   function describeAccess(): string {
     if (count === undefined) {
       return t('careTeam.summaryUnknown');
     }
-    return count === 0 ? t('careTeam.summaryEmpty') : t('careTeam.summary', { count });
+    return count === 0
+      ? t('careTeam.summaryEmpty')
+      : t('careTeam.summary', { count });
   }
 
   return (
@@ -67,4 +76,6 @@ function CareTeamSummary(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ careTeamCard: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  careTeamCard: { paddingVertical: spacing.md },
+});

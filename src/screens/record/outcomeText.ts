@@ -22,9 +22,13 @@ export function formatOutcomeText(
   formatters: Formatters,
 ): string {
   const { doctor } = outcome;
-  const specialtyName = formatters.selectLocalized(doctor.specialty.name_ar, doctor.specialty.name_en);
+  const specialtyName = formatters.selectLocalized(
+    doctor.specialty.name_ar,
+    doctor.specialty.name_en,
+  );
   const prescriptionLines = outcome.prescriptions.map(
-    ({ drug, dose, duration }) => `- ${formatters.formatList([drug, dose, duration].filter(Boolean))}`,
+    ({ drug, dose, duration }) =>
+      `- ${formatters.formatList([drug, dose, duration].filter(Boolean))}`,
   );
 
   const paragraphs = [
@@ -41,7 +45,10 @@ export function formatOutcomeText(
     formatSection(t('outcome.advice'), outcome.advice),
     formatSection(t('outcome.followUp'), outcome.follow_up),
     [
-      formatters.formatList([formatters.formatDoctorName(doctor), specialtyName]),
+      formatters.formatList([
+        formatters.formatDoctorName(doctor),
+        specialtyName,
+      ]),
       `${t('outcome.syndicateNumber')}: ${formatters.formatDigits(doctor.syndicate_no)}`,
       outcome.signed_at && formatSigningTime(outcome.signed_at, t, formatters),
     ].join('\n'),

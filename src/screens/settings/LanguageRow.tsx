@@ -39,7 +39,10 @@ export function LanguageRow(): ReactElement {
         <Text color="textMuted">{t('languageRestart')}</Text>
         <ChipGroup
           label={t('language')}
-          options={LOCALES.map(value => ({ value, label: t(`languageNames.${value}`) }))}
+          options={LOCALES.map(value => ({
+            value,
+            label: t(`languageNames.${value}`),
+          }))}
           selectedValues={[locale]}
           onPress={selectLocale}
         />

@@ -24,8 +24,8 @@ export function PrivacyScreen(): ReactElement {
   const locale = useLocale();
 
   function openPolicy(): void {
-    Linking.openURL(`${config.apiUrl}/privacy?locale=${locale}`).catch((error: unknown) =>
-      crashReports.reportError(error),
+    Linking.openURL(`${config.apiUrl}/privacy?locale=${locale}`).catch(
+      (error: unknown) => crashReports.reportError(error),
     );
   }
 

@@ -14,7 +14,10 @@ import { useIsOnline } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCurrentUser, useSession } from '../../contexts/SessionContext';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
-import { useExportAccount, usePatientProfile } from '../../services/api/account';
+import {
+  useExportAccount,
+  usePatientProfile,
+} from '../../services/api/account';
 import { spacing } from '../../styles/tokens';
 import { isolateLeftToRight } from '../../utils/text';
 import { LanguageRow } from './LanguageRow';
@@ -24,7 +27,11 @@ import { SettingsSection } from './SettingsSection';
 export function SettingsTabScreen(): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <TabScreen title={t('title')} subtitle={t('subtitle')} headerCard={<PatientProfileCard />}>
+    <TabScreen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      headerCard={<PatientProfileCard />}
+    >
       <SettingsSections />
     </TabScreen>
   );
@@ -174,4 +181,6 @@ function SignOutRow(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ profileCard: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  profileCard: { paddingVertical: spacing.md },
+});

@@ -1,4 +1,9 @@
-import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -13,7 +18,12 @@ export function SettingsSection({
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <>
-      <Text role="heading" variant="label" color="textMuted" style={styles.title}>
+      <Text
+        role="heading"
+        variant="label"
+        color="textMuted"
+        style={styles.title}
+      >
         {title}
       </Text>
       <Card style={styles.card}>
@@ -29,6 +39,10 @@ export function SettingsSection({
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
+  title: {
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
   card: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

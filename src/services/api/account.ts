@@ -101,7 +101,9 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
   const { sharing } = useServices();
   return useMutation({
     mutationFn: async () => {
-      const accountExport = await api.get('/me/export', { timeoutMs: EXPORT_TIMEOUT_MS });
+      const accountExport = await api.get('/me/export', {
+        timeoutMs: EXPORT_TIMEOUT_MS,
+      });
       await sharing.shareJsonFile({
         baseName: `tammeni-${getCairoDate(accountExport.exported_at)}`,
         content: JSON.stringify(accountExport, null, 2),

@@ -19,20 +19,26 @@ export function useCareTeam(): UseQueryResult<Schemas['CareTeamMember'][]> {
   });
 }
 
-export function useGrantAccess(doctorId: string): UseMutationResult<undefined, Error, void> {
+export function useGrantAccess(
+  doctorId: string,
+): UseMutationResult<undefined, Error, void> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
-    mutationFn: () => api.put('/care-team/{doctor_id}', { path: { doctor_id: doctorId } }),
+    mutationFn: () =>
+      api.put('/care-team/{doctor_id}', { path: { doctor_id: doctorId } }),
     onSuccess: () => invalidate('care_team'),
   });
 }
 
-export function useRevokeAccess(doctorId: string): UseMutationResult<undefined, Error, void> {
+export function useRevokeAccess(
+  doctorId: string,
+): UseMutationResult<undefined, Error, void> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
-    mutationFn: () => api.delete('/care-team/{doctor_id}', { path: { doctor_id: doctorId } }),
+    mutationFn: () =>
+      api.delete('/care-team/{doctor_id}', { path: { doctor_id: doctorId } }),
     onSuccess: () => invalidate('care_team'),
   });
 }

@@ -20,10 +20,16 @@ function createClientWith(entries: Record<string, unknown>): QueryClient {
 }
 
 /** Saves `queryClient` as version 1.0.0, and restores it into a new client. */
-async function simulateRestart(queryClient: QueryClient, appVersion = '1.0.0'): Promise<QueryClient> {
+async function simulateRestart(
+  queryClient: QueryClient,
+  appVersion = '1.0.0',
+): Promise<QueryClient> {
   const { storage } = createFakeServices({ apiUrl: '' });
   const userStorage = createUserStorage(storage, generateEncryptionKey());
-  await persistQueryClientSave({ queryClient, ...createOfflineCacheOptions(userStorage, '1.0.0') });
+  await persistQueryClientSave({
+    queryClient,
+    ...createOfflineCacheOptions(userStorage, '1.0.0'),
+  });
 
   const restoredClient = createQueryClient();
   await persistQueryClientRestore({
@@ -37,7 +43,9 @@ test('leaves out a query that is not marked to persist', async () => {
   const queryClient = createQueryClient();
   queryClient.setQueryData(['image'], 'data');
 
-  expect((await simulateRestart(queryClient)).getQueryData(['image'])).toBeUndefined();
+  expect(
+    (await simulateRestart(queryClient)).getQueryData(['image']),
+  ).toBeUndefined();
 });
 
 test('keeps the data of a query whose refetch failed', async () => {
@@ -47,7 +55,9 @@ test('keeps the data of a query whose refetch failed', async () => {
     queryFn: () => Promise.reject(new Error('timeout')),
   });
 
-  expect((await simulateRestart(queryClient)).getQueryState(['list'])).toMatchObject({
+  expect(
+    (await simulateRestart(queryClient)).getQueryState(['list']),
+  ).toMatchObject({
     status: 'success',
     data: ['item'],
   });
@@ -75,7 +85,10 @@ test('drops the oldest query when the cache exceeds its size limit', async () =>
 });
 
 test("discards another version's cache", async () => {
-  const restoredClient = await simulateRestart(createClientWith({ list: ['item'] }), '1.1.0');
+  const restoredClient = await simulateRestart(
+    createClientWith({ list: ['item'] }),
+    '1.1.0',
+  );
 
   expect(restoredClient.getQueryData(['list'])).toBeUndefined();
 });

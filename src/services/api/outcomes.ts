@@ -36,7 +36,8 @@ export function useRecord(): PagedOutcomes {
     ...cursorPaging,
     select: flattenPages<Outcome>,
     queryKey: recordKey,
-    queryFn: ({ pageParam }) => api.get('/outcomes', { query: { cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.get('/outcomes', { query: { cursor: pageParam } }),
     meta: { persist: true },
   });
 }
@@ -52,7 +53,9 @@ export function useSharedRecord(patientId: string): PagedOutcomes {
     select: flattenPages<Outcome>,
     queryKey: [...queryKeys.outcomes, 'shared', patientId],
     queryFn: ({ pageParam }) =>
-      api.get('/outcomes', { query: { patient_id: patientId, cursor: pageParam } }),
+      api.get('/outcomes', {
+        query: { patient_id: patientId, cursor: pageParam },
+      }),
     gcTime: 0,
   });
 }
@@ -65,9 +68,9 @@ export function useOutcome(outcomeId: string): UseQueryResult<Outcome> {
     queryKey: getDetailKey(outcomeId),
     queryFn: () => api.get('/outcomes/{id}', { path: { id: outcomeId } }),
     initialData: () =>
-      flattenPages(queryClient.getQueryData<InfiniteData<OutcomeList>>(recordKey)).find(
-        outcome => outcome.id === outcomeId,
-      ),
+      flattenPages(
+        queryClient.getQueryData<InfiniteData<OutcomeList>>(recordKey),
+      ).find(outcome => outcome.id === outcomeId),
     gcTime: 0,
   });
 }
@@ -82,18 +85,24 @@ function selectVisitOutcomes(outcomes: Outcome[]): VisitOutcomes {
   return {
     draft: outcomes.find(outcome => outcome.status === 'draft'),
     signed: outcomes.find(
-      outcome => outcome.status === 'signed' && outcome.superseded_by_outcome_id === undefined,
+      outcome =>
+        outcome.status === 'signed' &&
+        outcome.superseded_by_outcome_id === undefined,
     ),
   };
 }
 
 /** What the signed-in doctor has written for one visit. */
-export function useVisitOutcomes(appointmentId: string): UseQueryResult<VisitOutcomes> {
+export function useVisitOutcomes(
+  appointmentId: string,
+): UseQueryResult<VisitOutcomes> {
   const api = useApi();
   return useQuery({
     queryKey: getVisitKey(appointmentId),
     queryFn: async () => {
-      const list = await api.get('/appointments/{id}/outcomes', { path: { id: appointmentId } });
+      const list = await api.get('/appointments/{id}/outcomes', {
+        path: { id: appointmentId },
+      });
       return selectVisitOutcomes(list.items);
     },
     meta: { persist: true },
@@ -109,16 +118,26 @@ export function useSaveOutcomeDraft(
     // One scope runs the saves in order, so an earlier text cannot replace a later one.
     scope: { id: `outcome-draft-${appointmentId}` },
     mutationFn: body =>
-      api.post('/appointments/{id}/outcomes', { path: { id: appointmentId }, body }),
+      api.post('/appointments/{id}/outcomes', {
+        path: { id: appointmentId },
+        body,
+      }),
     onSuccess: async draft => {
       const queryKey = getVisitKey(appointmentId);
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<VisitOutcomes>(queryKey, outcomes => ({ ...outcomes, draft }));
+      queryClient.setQueryData<VisitOutcomes>(queryKey, outcomes => ({
+        ...outcomes,
+        draft,
+      }));
     },
   });
 }
 
-export function useDiscardOutcomeDraft(): UseMutationResult<undefined, Error, string> {
+export function useDiscardOutcomeDraft(): UseMutationResult<
+  undefined,
+  Error,
+  string
+> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({

@@ -27,7 +27,8 @@ export function useVisitAction(
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
-    mutationFn: action => api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),
+    mutationFn: action =>
+      api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),
     onSuccess: () => invalidate('appointments'),
   });
 }

@@ -1,6 +1,8 @@
 import { createServerClock } from './serverClock';
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-10T12:05:00Z') }));
+beforeEach(() =>
+  jest.useFakeTimers({ now: Date.parse('2027-01-10T12:05:00Z') }),
+);
 afterEach(() => jest.useRealTimers());
 
 test("follows the server when the device's clock is five minutes fast", () => {

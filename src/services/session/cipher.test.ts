@@ -14,5 +14,7 @@ test('encrypts the same text differently each time', () => {
 });
 
 test('refuses another key', () => {
-  expect(() => decryptText(generateEncryptionKey(), encryptText(key, 'text'))).toThrow();
+  expect(() =>
+    decryptText(generateEncryptionKey(), encryptText(key, 'text')),
+  ).toThrow();
 });

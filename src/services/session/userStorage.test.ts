@@ -20,7 +20,9 @@ test("reads null for another session's entry", async () => {
   const { storage, userStorage } = createFixture();
   await userStorage.write('draft', 'text');
 
-  expect(await createUserStorage(storage, generateEncryptionKey()).read('draft')).toBeNull();
+  expect(
+    await createUserStorage(storage, generateEncryptionKey()).read('draft'),
+  ).toBeNull();
 });
 
 test('keeps the last write when an earlier one is slower', async () => {
@@ -30,7 +32,10 @@ test('keeps the last write when an earlier one is slower', async () => {
     items.set(key, value);
   });
 
-  await Promise.all([userStorage.write('draft', 'first'), userStorage.write('draft', 'second')]);
+  await Promise.all([
+    userStorage.write('draft', 'first'),
+    userStorage.write('draft', 'second'),
+  ]);
 
   expect(await userStorage.read('draft')).toBe('second');
 });
@@ -38,7 +43,9 @@ test('keeps the last write when an earlier one is slower', async () => {
 test('keeps working after a failed write', async () => {
   const { storage, userStorage } = createFixture();
   storage.setItem.mockRejectedValueOnce(new Error('disk full'));
-  await expect(userStorage.write('draft', 'first')).rejects.toThrow('disk full');
+  await expect(userStorage.write('draft', 'first')).rejects.toThrow(
+    'disk full',
+  );
 
   await userStorage.write('draft', 'second');
 
