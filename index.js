@@ -1,9 +1,5 @@
-/**
- * @format
- */
+import { App } from './src/App';
+import { createNativeServices } from './src/native/createNativeServices';
+import { registerApp } from './src/native/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(App, createNativeServices());

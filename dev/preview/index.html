@@ -33,7 +33,6 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -21,7 +21,10 @@ export async function applyLaunchParameters(
   const locale = url.searchParams.get('locale');
 
   if (subject) {
-    const credential = await fetchTestCredential(services.config.apiUrl, subject);
+    const credential = await fetchTestCredential(
+      services.config.apiUrl,
+      subject,
+    );
     sessionStorage.clear();
     await establishSession(services, credential);
   }

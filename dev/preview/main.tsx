@@ -1,6 +1,5 @@
-import { AppRegistry } from 'react-native';
+import { createRoot } from 'react-dom/client';
 
-import { name as appName } from '../../app.json';
 import { createPreviewServices } from './createPreviewServices';
 import { applyLaunchParameters, getApiUrl } from './launchParameters';
 import { loadFonts } from './loadFonts';
@@ -11,8 +10,7 @@ window.preview = services;
 
 await Promise.all([loadFonts(), applyLaunchParameters(services)]);
 
-AppRegistry.registerComponent(appName, () => PreviewRoot);
-AppRegistry.runApplication(appName, {
-  initialProps: { services },
-  rootTag: document.getElementById('root'),
-});
+const container = document.createElement('div');
+container.id = 'root';
+document.body.append(container);
+createRoot(container).render(<PreviewRoot services={services} />);

@@ -6,11 +6,6 @@ import {
   type Locale,
   parseLocale,
 } from '../../src/services/device/locale';
-import type {
-  Permission,
-  PermissionService,
-  PermissionStatus,
-} from '../../src/services/device/permissions';
 import type { KeyValueStorage } from '../../src/services/device/storage';
 import type { Services } from '../../src/services/services';
 import { ScriptedCallService } from '../call/scriptedCallService';
@@ -24,6 +19,8 @@ import {
 } from '../standIns/fakeLocalNotifications';
 import { fetchTestCredential } from '../testLogins/testIdentity';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakePermissions, type FakePermissions } from './fakePermissions';
+import { createFakeStorage } from './fakeStorage';
 import { readSampleImage, SAMPLE_IMAGE } from './sampleImage';
 
 /** The state that survives a restart. Two `FakeServices` that share it are one device. */
@@ -40,11 +37,6 @@ export interface FakeServicesOptions {
   isOnline?: boolean;
   /** The account that `identity.signIn` selects. Without it, the user cancels. */
   subject?: string;
-}
-
-interface FakePermissions extends jest.Mocked<PermissionService> {
-  /** Each permission starts as `granted`. A request grants a `requestable` one. */
-  setStatus(permission: Permission, status: PermissionStatus): void;
 }
 
 interface FakeBackgroundFetch extends BackgroundFetchService {
@@ -109,7 +101,7 @@ export function createFakeServices({
     permissions: createFakePermissions(),
     images: {
       pickImage: jest.fn(async _source => ({
-        status: 'picked',
+        status: 'picked' as const,
         image: SAMPLE_IMAGE,
       })),
       readImage: jest.fn(async _uri => readSampleImage()),
@@ -126,43 +118,6 @@ export function createFakeServices({
     backgroundFetch: createFakeBackgroundFetch(),
     call: new ScriptedCallService(),
     DateTimePicker: FakeDateTimePicker,
-  };
-}
-
-function createFakeStorage(
-  items: Map<string, string>,
-): jest.Mocked<KeyValueStorage> {
-  return {
-    getItem: jest.fn(async key => items.get(key) ?? null),
-    setItem: jest.fn(async (key, value) => {
-      items.set(key, value);
-    }),
-    removeItem: jest.fn(async key => {
-      items.delete(key);
-    }),
-    getAllKeys: jest.fn(async () => [...items.keys()]),
-  };
-}
-
-function createFakePermissions(): FakePermissions {
-  const statuses: Record<Permission, PermissionStatus> = {
-    camera: 'granted',
-    microphone: 'granted',
-    notifications: 'granted',
-  };
-
-  return {
-    checkPermission: jest.fn(async permission => statuses[permission]),
-    requestPermission: jest.fn(async permission => {
-      if (statuses[permission] === 'requestable') {
-        statuses[permission] = 'granted';
-      }
-      return statuses[permission];
-    }),
-    openSettings: jest.fn(async () => {}),
-    setStatus(permission, status) {
-      statuses[permission] = status;
-    },
   };
 }
 

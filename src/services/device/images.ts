@@ -10,9 +10,7 @@ export interface PickedImage {
 }
 
 export type ImagePickFailure =
-  | 'permission_denied'
-  | 'camera_unavailable'
-  | 'invalid_image';
+  'permission_denied' | 'camera_unavailable' | 'invalid_image';
 
 export type ImagePickResult =
   | { status: 'picked'; image: PickedImage }

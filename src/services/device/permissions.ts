@@ -5,10 +5,7 @@ export type Permission = 'camera' | 'microphone' | 'notifications';
  * settings can grant it. Android reports `blocked` from a request, never from a check.
  */
 export type PermissionStatus =
-  | 'granted'
-  | 'requestable'
-  | 'blocked'
-  | 'unavailable';
+  'granted' | 'requestable' | 'blocked' | 'unavailable';
 
 export interface PermissionService {
   checkPermission(permission: Permission): Promise<PermissionStatus>;

@@ -1,0 +1,9 @@
+/** Tells whether `error` is a native module's rejection with this `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    error.code === code
+  );
+}
