@@ -1,6 +1,11 @@
 package slot
 
-import "time"
+import (
+	"fmt"
+	"strconv"
+	"strings"
+	"time"
+)
 
 const minutesPerWeek = 7 * minutesPerDay
 
@@ -41,4 +46,17 @@ func (w Window) resolveInterval(wall wallClock) Interval {
 	start, _ := wall.resolveMinute(w.StartMinute)
 	end, _ := wall.resolveMinute(w.StartMinute + w.CountMinutes())
 	return Interval{Start: start, End: end}
+}
+
+// ParseMinute converts a valid "HH:MM", up to "24:00", to minutes since midnight.
+func ParseMinute(wallTime string) int {
+	hourText, minuteText, _ := strings.Cut(wallTime, ":")
+	hour, _ := strconv.Atoi(hourText)
+	minute, _ := strconv.Atoi(minuteText)
+	return hour*60 + minute
+}
+
+// FormatMinute is the inverse of ParseMinute.
+func FormatMinute(minute int) string {
+	return fmt.Sprintf("%02d:%02d", minute/60, minute%60)
 }
