@@ -1,1 +1,63 @@
-export const messages = {} as const;
+export const messages = {
+  title: 'الرسائل',
+  subtitle: 'اسأل طبيبك قبل الكشف أو بعده',
+  subtitle_doctor: 'أسئلة مرضاك ومتابعتهم',
+  empty: {
+    title: 'لا توجد محادثات بعد',
+    message: 'بعد أن تحجز كشفًا يمكنك مراسلة طبيبك من هنا.',
+    message_doctor: 'عندما يحجز معك مريض ستظهر محادثتكما هنا.',
+    action: 'ابحث عن طبيب',
+  },
+  preview: {
+    none: 'ابدأ المحادثة',
+    image: 'صورة',
+    unsent: 'لديك رسالة لم تُرسل بعد',
+  },
+  unreadCount_zero: 'لا توجد رسائل جديدة',
+  unreadCount_one: 'رسالة جديدة',
+  unreadCount_two: 'رسالتان جديدتان',
+  unreadCount_few: '{{count, number}} رسائل جديدة',
+  unreadCount_many: '{{count, number}} رسالة جديدة',
+  unreadCount_other: '{{count, number}} رسالة جديدة',
+  openUntil: 'متاحة حتى {{day}}',
+  closedLabel: 'مغلقة',
+  emergency: 'قد يتأخر الرد. في حالات الطوارئ اتصل بـ ١٢٣.',
+  offline: 'لا يوجد اتصال. يمكنك الإرسال عند عودة الإنترنت.',
+  reconnecting: 'نعيد الاتصال، وسنرسل رسائلك تلقائيًا.',
+  start: {
+    title: 'ابدأ المحادثة',
+    message: 'اكتب سؤالك، أو أرسل صورة تحليل أو أشعة.',
+    message_doctor: 'يمكنك طلب ما تحتاج إليه قبل الكشف.',
+  },
+  loadOlder: 'عرض الرسائل السابقة',
+  scrollToNewest: 'انتقل إلى آخر رسالة',
+  image: 'صورة مرفقة',
+  status: {
+    sending: 'جارٍ الإرسال',
+    unsent: 'لم تُرسل بعد',
+    refused: 'لم تُرسل',
+    sent: 'تم الإرسال',
+    read: 'تمت القراءة',
+  },
+  deleteMessage: 'حذف',
+  composer: {
+    placeholder: 'اكتب رسالة',
+    send: 'إرسال',
+    attach: 'إرفاق صورة',
+    removeImage: 'إزالة الصورة',
+    imageReady: 'الصورة جاهزة للإرسال.',
+  },
+  closed: {
+    title: 'هذه المحادثة مغلقة',
+    follow_up_ended:
+      'المراسلة متاحة لمدة ١٤ يومًا بعد الكشف. احجز من جديد لتفتحها.',
+    follow_up_ended_doctor:
+      'المراسلة متاحة لمدة ١٤ يومًا بعد الكشف، وتعود مع أي حجز جديد.',
+    no_booking: 'لا يوجد بينكما موعد محجوز. احجز من جديد لتفتحها.',
+    no_booking_doctor:
+      'لا يوجد بينكما موعد محجوز. تعود المراسلة مع أي حجز جديد.',
+    doctor_unavailable: 'الطبيب غير متاح على طمّني حاليًا.',
+    doctor_unavailable_female: 'الطبيبة غير متاحة على طمّني حاليًا.',
+    bookAgain: 'احجز من جديد',
+  },
+} as const;

@@ -1,1 +1,101 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  bell_one: 'Notifications, {{count, number}} unread',
+  bell_other: 'Notifications, {{count, number}} unread',
+  markAllRead: 'Mark all as read',
+  unread: 'Unread',
+  empty: {
+    title: 'No notifications yet',
+    message: 'Updates about your appointments and messages will appear here.',
+  },
+  setting: {
+    label: 'Notifications',
+    description: 'Reminders, updates and new messages',
+    blocked:
+      'Notifications are turned off for Tammeni in your phone’s settings.',
+    openSettings: 'Open settings',
+  },
+  invitation: {
+    title: 'Never miss a visit',
+    message:
+      'Get a reminder before each visit, and hear when your payment is confirmed or your doctor replies.',
+    message_doctor:
+      'Get a reminder before each visit, and hear when a patient books, writes or is waiting.',
+    accept: 'Turn on',
+    decline: 'Not now',
+  },
+  channels: {
+    updates: 'Appointment updates',
+    messages: 'Messages',
+    reminders: 'Reminders',
+  },
+  titles: {
+    appointment_booked: 'New appointment',
+    appointment_rescheduled: 'Appointment moved',
+    appointment_cancelled: 'Appointment cancelled',
+    appointment_completed: 'Visit completed',
+    appointment_missed: 'You missed your visit',
+    hold_expired: 'Your hold has expired',
+    payment_confirmed: 'Payment confirmed',
+    payment_rejected: 'We couldn’t confirm your transfer',
+    refund_due: 'A refund is due to you',
+    refund_sent: 'Refund sent',
+    doctor_absent: 'Your doctor can’t attend',
+    reassignment_proposed: 'We suggest another doctor',
+    reassigned_to_you: 'A visit was moved to you',
+    reassigned_from_you: 'A visit was moved to a colleague',
+    call_waiting: 'Your doctor is waiting',
+    call_waiting_doctor: 'Your patient is waiting',
+    message_received: 'New message',
+    outcome_signed: 'Your visit outcome is ready',
+    credentials_approved: 'You’re verified',
+    credentials_rejected: 'Your credentials need changes',
+    verification_revoked: 'Your verification was withdrawn',
+  },
+  bodies: {
+    appointment_booked: 'A visit was added to your schedule.',
+    appointment_rescheduled: 'One of your visits has a new time.',
+    appointment_cancelled: 'Open it to see why, and what happens next.',
+    appointment_cancelled_doctor: 'A visit was removed from your schedule.',
+    appointment_completed: 'You can message your doctor for 14 days.',
+    appointment_completed_doctor: 'You can now write and sign the outcome.',
+    appointment_missed: 'The doctor waited, but you didn’t join the call.',
+    hold_expired:
+      'The time was released. If you already transferred, send us the receipt.',
+    payment_confirmed:
+      'We received your transfer. Open your appointment for details.',
+    payment_rejected: 'See the reason and what to do next.',
+    refund_due: 'Check where we should send it.',
+    refund_sent: 'We transferred your money back to you.',
+    doctor_absent: 'Open your appointment to see your options.',
+    reassignment_proposed: 'Same time and same fee. Accept or decline.',
+    reassigned_to_you: 'It is now on your schedule.',
+    reassigned_from_you: 'It is no longer on your schedule.',
+    call_waiting: 'Tap to join the call.',
+    message_received: 'Your doctor wrote to you.',
+    message_received_doctor: 'A patient wrote to you.',
+    outcome_signed: 'Your doctor signed it, and it is in your record.',
+    credentials_approved: 'Patients can book you in your available hours.',
+    credentials_rejected: 'See the reason, then send them again.',
+    verification_revoked:
+      'Patients can’t book or message you. Open your profile to see why.',
+  },
+  reminders: {
+    hold_deadline: {
+      title: 'Your hold ends soon',
+      body: 'Send your transfer receipt by {{time}} to keep your appointment.',
+    },
+    day_before: {
+      title: 'Your visit is coming up',
+      body: 'It starts {{time}} Cairo time.',
+    },
+    hour_before: {
+      title: 'Your visit starts soon',
+      body: 'It starts {{time}} Cairo time. Find a quiet place with a good connection.',
+    },
+    join_opens: {
+      title: 'It’s time for your visit',
+      body: 'It starts {{time}} Cairo time. Tap to open it.',
+    },
+  },
+} as const;

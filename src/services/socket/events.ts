@@ -17,6 +17,10 @@ export interface ClientEvents {
     payload: Schemas['ThreadJoinRequest'];
     acknowledgement: Schemas['ThreadJoinAcknowledgement'];
   };
+  'thread:leave': {
+    payload: Schemas['ThreadJoinRequest'];
+    acknowledgement: Schemas['Acknowledgement'];
+  };
   'message:send': {
     payload: Schemas['MessageSendRequest'];
     acknowledgement: Schemas['MessageSendAcknowledgement'];

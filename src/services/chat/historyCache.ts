@@ -1,0 +1,119 @@
+import {
+  queryOptions,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from '../api/client';
+import { queryKeys } from '../api/queryKeys';
+import type { Schemas } from '../api/types';
+import {
+  addPage,
+  countOlderMessages,
+  createHistory,
+  type ThreadHistory,
+} from './threadHistory';
+
+export const MESSAGE_PAGE_SIZE = 40;
+const CATCH_UP_PAGE_SIZE = 100;
+
+export const threadListKey = [...queryKeys.threads, 'list'] as const;
+
+export function getHistoryKey(threadId: string): QueryKey {
+  return [...queryKeys.threads, 'history', threadId];
+}
+
+export function getCachedHistory(
+  queryClient: QueryClient,
+  threadId: string,
+): ThreadHistory | undefined {
+  return queryClient.getQueryData<ThreadHistory>(getHistoryKey(threadId));
+}
+
+/** Does nothing if the thread has never been loaded. */
+export function updateCachedHistory(
+  queryClient: QueryClient,
+  threadId: string,
+  update: (history: ThreadHistory) => ThreadHistory,
+): void {
+  queryClient.setQueryData<ThreadHistory>(
+    getHistoryKey(threadId),
+    history => history && update(history),
+  );
+}
+
+/** Merges `page` into the cache as it is now, which keeps messages that arrived during the request. */
+export function cachePage(
+  queryClient: QueryClient,
+  page: Schemas['MessageList'],
+): ThreadHistory {
+  const cached = getCachedHistory(queryClient, page.thread.id);
+  const history = cached ? addPage(cached, page) : createHistory(page);
+  queryClient.setQueryData(getHistoryKey(page.thread.id), history);
+  return history;
+}
+
+/** The first fetch loads the newest page. Every later one loads only what was missed. */
+export function getHistoryQueryOptions(
+  api: ApiClient,
+  threadId: string,
+): UseQueryOptions<ThreadHistory> {
+  return queryOptions({
+    queryKey: getHistoryKey(threadId),
+    queryFn: ({ client }) => fetchHistory(api, client, threadId),
+    // Structural sharing compares by index, so one new message would copy all the others.
+    structuralSharing: false,
+    meta: { persist: true },
+  });
+}
+
+async function fetchHistory(
+  api: ApiClient,
+  queryClient: QueryClient,
+  threadId: string,
+): Promise<ThreadHistory> {
+  let history = getCachedHistory(queryClient, threadId);
+  let page: Schemas['MessageList'];
+  do {
+    page = await api.get('/threads/{id}/messages', {
+      path: { id: threadId },
+      query: history
+        ? {
+            after_sequence_number: history.syncedSequenceNumber,
+            limit: CATCH_UP_PAGE_SIZE,
+          }
+        : { limit: MESSAGE_PAGE_SIZE },
+    });
+    history = cachePage(queryClient, page);
+  } while (history.syncedSequenceNumber < page.thread.last_sequence_number);
+  return history;
+}
+
+/** Loads the page before the oldest message of `history`. */
+export async function fetchOlderMessages(
+  api: ApiClient,
+  queryClient: QueryClient,
+  history: ThreadHistory,
+): Promise<void> {
+  const olderCount = countOlderMessages(history);
+  const limit = Math.min(olderCount, MESSAGE_PAGE_SIZE);
+  const page = await api.get('/threads/{id}/messages', {
+    path: { id: history.thread.id },
+    query: { after_sequence_number: olderCount - limit, limit },
+  });
+  // The history may have been trimmed during the request, and the page would then leave a gap.
+  updateCachedHistory(queryClient, history.thread.id, current =>
+    countOlderMessages(current) === olderCount
+      ? addPage(current, page)
+      : current,
+  );
+}
+
+/** Fetches the missed messages if the thread is on screen, and otherwise when it is next opened. */
+export function requestCatchUp(
+  queryClient: QueryClient,
+  threadId: string,
+): void {
+  void queryClient.invalidateQueries({ queryKey: getHistoryKey(threadId) });
+}
