@@ -32,6 +32,8 @@ type Config struct {
 	// BlobURL is a gocloud.dev bucket URL: file:// or s3://.
 	BlobURL  string     `env:"BLOB_URL,notEmpty"`
 	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	// SupportEmail appears on the privacy and account-deletion pages.
+	SupportEmail string `env:"SUPPORT_EMAIL"`
 }
 
 // Database locates PostgreSQL.

@@ -20,8 +20,9 @@ const (
 	// maxPendingEvents bounds the library's queue of a socket's unhandled events.
 	maxPendingEvents = 512
 
-	connectTimeout = 10 * time.Second
-	workTimeout    = 10 * time.Second
+	connectTimeout        = 10 * time.Second
+	disconnectGracePeriod = 5 * time.Second
+	workTimeout           = 10 * time.Second
 )
 
 // connection is an authenticated socket of this node.
@@ -32,6 +33,13 @@ type connection struct {
 	pendingEventCount atomic.Int32
 	// workMutex orders the disconnect hooks after the socket's last handler.
 	workMutex sync.Mutex
+}
+
+// disconnect ends the socket for good. Closing the transport at once would lose
+// the disconnect packet, so the client gets time to close it first.
+func (c *connection) disconnect() {
+	c.socket.Disconnect(false)
+	time.AfterFunc(disconnectGracePeriod, c.dropTransport)
 }
 
 // dropTransport closes the connection in a way that makes the client reconnect.

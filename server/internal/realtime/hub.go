@@ -158,7 +158,7 @@ func (h *Hub) deliver(command command) {
 		}
 	case actionDisconnect:
 		for _, connection := range h.registry.find(command.Target) {
-			connection.socket.Disconnect(true)
+			connection.disconnect()
 		}
 	case actionReset:
 		for _, connection := range h.registry.listAll() {

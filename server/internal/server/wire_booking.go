@@ -1,0 +1,9 @@
+package server
+
+type bookingServices struct{}
+
+type bookingHandlers struct{}
+
+func (s *Services) wireBooking() bookingHandlers {
+	return bookingHandlers{}
+}

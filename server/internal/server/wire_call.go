@@ -1,0 +1,9 @@
+package server
+
+type callServices struct{}
+
+type callHandlers struct{}
+
+func (s *Services) wireCall() callHandlers {
+	return callHandlers{}
+}
