@@ -47,6 +47,8 @@ export class ScriptedCallService implements CallService {
     this.openCamera = this.local.service.openCamera;
   }
 
+  async requestHeadsetAccess(): Promise<void> {}
+
   startCall(options: CallOptions): CallSession {
     const { socket } = this.local;
     const session = this.local.service.startCall({

@@ -1,1 +1,152 @@
-export const call = {} as const;
+export const call = {
+  preCall: {
+    title: 'Before you join',
+    checkTitle: 'Check your connection',
+    join: 'Join call',
+    joinAudioOnly: 'Join with audio only',
+    opensAt: 'Join opens {{time}}',
+    closed: 'The time to join has passed',
+    unavailable: 'This visit has no call to join',
+    needsMicrophone: 'Allow the microphone to join',
+    offline: 'You’re offline. Connect to the internet to join.',
+    otherWaiting: '{{name}} is waiting for you',
+    otherNotYet: '{{name}} isn’t in the call yet',
+    preview: 'Your camera',
+    previewOff: 'Your camera is off',
+    previewDenied: 'No access to the camera',
+    previewFailed: 'The camera didn’t open. Close other apps that use it.',
+    weakConnection:
+      'Video may freeze on this connection. Move closer to the router or a window, or use audio only.',
+    unreachable: 'We couldn’t reach Tammeni. Try Wi-Fi or mobile data.',
+    checkAgain: 'Check again',
+  },
+  devices: {
+    camera: 'Camera',
+    microphone: 'Microphone',
+    connection: 'Connection',
+    checking: 'Checking…',
+    cameraReady: 'Ready',
+    microphoneReady: 'Ready',
+    cameraOff: 'Off',
+    muted: 'Muted',
+    denied: 'Not allowed',
+    unavailable: 'Unavailable',
+    unreachable: 'No connection',
+  },
+  permission: {
+    cameraTitle: 'Camera access is off',
+    cameraMessage:
+      'Tammeni needs the camera so that you can be seen during the visit. Allow it in your phone’s settings, or join with audio only.',
+    microphoneTitle: 'Microphone access is off',
+    microphoneMessage:
+      'Tammeni needs the microphone so that you can be heard during the visit. Allow it in your phone’s settings.',
+    bothTitle: 'Camera and microphone access is off',
+    bothMessage:
+      'Tammeni needs them so that you can be seen and heard during the visit. Allow them in your phone’s settings.',
+    inCallMessage: 'Allow the camera in your phone’s settings to be seen.',
+    openSettings: 'Open settings',
+  },
+  quality: {
+    good: 'Good',
+    fair: 'Fair',
+    poor: 'Poor',
+    label: 'Connection: {{rating}}',
+  },
+  controls: {
+    mute: 'Mute',
+    unmute: 'Unmute',
+    cameraOff: 'Turn camera off',
+    cameraOn: 'Turn camera on',
+    flipCamera: 'Flip camera',
+    speakerOff: 'Turn speaker off',
+    speakerOn: 'Turn speaker on',
+    chat: 'Open chat',
+    hangUp: 'Hang up',
+    audioOnly: 'Switch to audio only',
+    backToVideo: 'Back to video',
+  },
+  stage: {
+    duration: 'Call length {{duration}}',
+    joining: 'Joining the call…',
+    waiting: 'Waiting for {{name}}',
+    waitingHint: 'The call starts by itself. Stay on this screen.',
+    waitingForDoctorHint:
+      'The call starts by itself. If the doctor doesn’t join, your fee is refunded in full.',
+    waitingForPatientHint:
+      'If the patient hasn’t joined by {{time}}, you can hang up and record a no-show.',
+    left: '{{name}} left the call',
+    leftHint: 'Hang up if the visit is over, or stay in case they rejoin.',
+    connecting: 'Connecting to {{name}}…',
+    reconnecting: 'Reconnecting…',
+    reconnectingHint_one: 'We’ll keep trying for {{count, number}} second.',
+    reconnectingHint_other: 'We’ll keep trying for {{count, number}} seconds.',
+    audioOnly: 'Audio only',
+    audioOnlyHint: 'Video is off for both of you.',
+    otherAudioOnlyHint: '{{name}} switched to audio only.',
+    cameraOff: 'Camera off',
+    cameraOffHint: '{{name}} is still in the call.',
+    cameraPaused: 'Camera paused',
+    cameraPausedHint: '{{name}} is in another app and can still hear you.',
+    videoSuspended: 'Video paused',
+    videoSuspendedHint:
+      'It returns when the connection improves. You can keep talking.',
+    otherMuted: '{{name}} is muted',
+    selfMuted: 'You’re muted',
+    selfSuspended: 'Your video is paused to keep the sound clear',
+    selfCameraFailed: 'Your camera didn’t open',
+    remoteVideo: 'Video of {{name}}',
+  },
+  suggestion: {
+    title: 'Your connection is weak',
+    message: 'Without video, you will hear each other clearly.',
+    keepVideo: 'Keep video',
+  },
+  leave: {
+    title: 'Leave the call?',
+    message: 'This hangs up. You can rejoin until {{time}}.',
+    finalMessage: 'This hangs up. The time to rejoin has passed.',
+    confirm: 'Leave the call',
+    stay: 'Stay in the call',
+  },
+  ended: {
+    hungUp: {
+      title: 'Call ended',
+      message: 'The outcome appears in your record once the doctor signs it.',
+    },
+    leftWaitingRoom: {
+      title: 'You left the call',
+      message: 'Your visit is still booked.',
+    },
+    dropped: {
+      title: 'Call dropped, rejoin',
+      message:
+        'The connection didn’t come back. Try another network, or rejoin with audio only.',
+    },
+    droppedLate: {
+      title: 'Call dropped',
+      message: 'The time to rejoin has passed. You can continue in Messages.',
+    },
+    replaced: {
+      title: 'You joined from another device',
+      message: 'The call continues there.',
+    },
+    visitClosed: {
+      title: 'This visit has ended',
+      message: 'Open the appointment to see what comes next.',
+    },
+    microphoneFailed: {
+      title: 'The microphone didn’t open',
+      message:
+        'End any other call, check the permission in your phone’s settings, then rejoin.',
+    },
+    joinFailedTitle: 'We couldn’t join the call',
+    rejoin: 'Rejoin',
+    rejoinAudioOnly: 'Rejoin with audio only',
+    openAppointment: 'Back to the appointment',
+  },
+  notice: {
+    channelName: 'Calls',
+    title: 'Call in progress',
+    body: 'Tap to return to Tammeni',
+  },
+} as const;

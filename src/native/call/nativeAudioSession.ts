@@ -2,7 +2,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
 import { TaskQueue } from '../../services/call/taskQueue';
@@ -12,6 +12,7 @@ import type {
 } from '../../services/call/types';
 
 const CHANNEL_ID = 'ongoing-call';
+const ANDROID_12_API_LEVEL = 31;
 
 /**
  * Audio routing and the wake lock come from incall-manager. In the background, iOS keeps the call
@@ -30,6 +31,13 @@ export function createNativeAudioSession(
   }
 
   return {
+    async requestHeadsetAccess() {
+      if (isAndroid && Number(Platform.Version) >= ANDROID_12_API_LEVEL) {
+        await PermissionsAndroid.request(
+          'android.permission.BLUETOOTH_CONNECT',
+        ).catch(reportError);
+      }
+    },
     start(notice) {
       // The `video` mode defaults to the loudspeaker and keeps the screen awake.
       InCallManager.start({ media: 'video' });

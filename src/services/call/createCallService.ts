@@ -18,6 +18,7 @@ export function createCallService({
   return {
     VideoView,
     openCamera: (facing, listener) => camera.open(facing, listener),
+    requestHeadsetAccess: () => audioSession.requestHeadsetAccess(),
     startCall: options =>
       new WebRtcCallSession({ webRtc, camera, audioSession }, options),
   };

@@ -16,16 +16,23 @@ export type CameraState =
 export type ActiveCallStatus =
   'joining' | 'waiting' | 'connecting' | 'connected' | 'reconnecting';
 
+const FINAL_STATUSES = [
+  'hungUp',
+  'dropped',
+  'replaced',
+  'visitClosed',
+  'joinFailed',
+  'microphoneFailed',
+] as const;
+
 /** A session with one of these statuses has released the device and never changes again. */
-export type FinalCallStatus =
-  | 'hungUp'
-  | 'dropped'
-  | 'replaced'
-  | 'visitClosed'
-  | 'joinFailed'
-  | 'microphoneFailed';
+export type FinalCallStatus = (typeof FINAL_STATUSES)[number];
 
 export type CallStatus = ActiveCallStatus | FinalCallStatus;
+
+export function isFinalStatus(status: CallStatus): status is FinalCallStatus {
+  return FINAL_STATUSES.some(finalStatus => finalStatus === status);
+}
 
 /** What the user has chosen on this device. */
 export interface CallSettings {
@@ -103,11 +110,14 @@ export interface CallService {
     facing: CameraFacing,
     listener: (state: CameraState) => void,
   ): () => void;
+  /** Asks for access to Bluetooth headsets where the system requires it. Calls work without it. */
+  requestHeadsetAccess(): Promise<void>;
   startCall(options: CallOptions): CallSession;
 }
 
 /** The operating system's part of a call: audio routing, wake lock and background execution. */
 export interface AudioSession {
+  requestHeadsetAccess(): Promise<void>;
   start(notice: OngoingCallNotice): void;
   setSpeakerOn(isSpeakerOn: boolean): void;
   stop(): void;

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { useApi } from '../../contexts/ApiContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSocket } from '../../contexts/SocketContext';
+import { useObservable } from '../../contexts/useObservable';
+import { joinCall } from '../../services/api/calls';
+import type {
+  CallOptions,
+  CallSession,
+  CallSettings,
+} from '../../services/call/types';
+import { createObservable } from '../../utils/observable';
+
+/** Joins on mount and hangs up on unmount. It returns null on the first render only. */
+export function useCallSession(
+  appointmentId: string,
+  role: CallOptions['role'],
+  initialSettings: CallSettings,
+): CallSession | null {
+  const { t } = useTranslation('call');
+  const { call } = useServices();
+  const api = useApi();
+  const socket = useSocket();
+  const [currentSession] = useState(() =>
+    createObservable<CallSession | null>(null),
+  );
+
+  const startSession = useEffectEvent(() =>
+    call.startCall({
+      role,
+      socket,
+      settings: initialSettings,
+      requestAccess: () => joinCall(api, appointmentId),
+      notice: {
+        channelName: t('notice.channelName'),
+        title: t('notice.title'),
+        body: t('notice.body'),
+      },
+    }),
+  );
+
+  useEffect(() => {
+    const session = startSession();
+    currentSession.setValue(session);
+    // `inactive` is iOS's control center or app switcher, where the camera keeps running.
+    const subscription = AppState.addEventListener('change', status =>
+      session.setInBackground(status === 'background'),
+    );
+    return () => {
+      subscription.remove();
+      session.hangUp();
+    };
+  }, [currentSession]);
+
+  return useObservable(currentSession);
+}
