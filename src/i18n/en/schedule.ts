@@ -7,6 +7,7 @@ export const schedule = {
   absent: 'Can’t attend',
   join: 'Join call',
   rejoin: 'Rejoin call',
+  openVisit: 'Visit and record',
   healthRecord: 'Health record',
   noReason: 'No reason given',
   empty: {
@@ -38,7 +39,8 @@ export const schedule = {
     length: 'Length',
     reference: 'Reference',
     reason: 'Reason for the visit',
-    joinOpensAt: 'Join opens {{time}}',
+    joinOpensAt: 'Join opens at {{time}}',
+    joinOpensOn: 'Join opens {{time}}',
     notices: {
       unpaid:
         'The time is held. The visit is confirmed once the patient’s transfer is.',
@@ -81,7 +83,7 @@ export const schedule = {
     writeOutcome: 'Write the outcome',
     continueDraft: 'Continue the draft',
     writeCorrection: 'Write a correction',
-    recordEmpty: 'No signed outcomes in this patient’s record yet.',
+    recordEmpty: 'No outcomes from other visits yet.',
     recordNotShared: 'Record not shared',
     recordNotSharedMessage:
       'The patient chooses who reads their record. You can still hold the visit and sign its outcome.',
@@ -92,20 +94,21 @@ export const schedule = {
     correctionTitle: 'Write a correction',
     correctionNotice:
       'The signed outcome stays in the record, and is marked as superseded once you sign this one.',
-    medicineNumber: 'Medicine {{number, number}}',
+    medicineNumber: 'Medicine {{position, number}}',
     drug: 'Medicine name',
     dose: 'Dose',
     dosePlaceholder: '5 mg, once a day',
     duration: 'Duration',
     durationPlaceholder: '30 days',
     addMedicine: 'Add a medicine',
-    removeMedicine: 'Remove medicine {{number, number}}',
+    removeMedicine: 'Remove medicine {{position, number}}',
     saveStatus: {
       empty: 'Only you can see the draft. It saves as you type.',
       saving: 'Saving…',
       saved: 'Draft saved',
       local: 'Saved on this phone. We’ll send it when we can.',
     },
+    offline: 'You’re offline. Keep writing: the draft is saved on this phone.',
     preview: 'Preview',
     discard: 'Discard the draft',
     discardTitle: 'Discard this draft?',

@@ -112,19 +112,7 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
   });
 }
 
-/** Saves `refundDestination` first, because the session ends with the account. */
-export function useDeleteAccount(): UseMutationResult<
-  void,
-  Error,
-  { refundDestination?: Schemas['RefundDestination'] }
-> {
+export function useDeleteAccount(): UseMutationResult<undefined, Error, void> {
   const api = useApi();
-  return useMutation({
-    mutationFn: async ({ refundDestination }) => {
-      if (refundDestination) {
-        await api.put('/me/refund-destination', { body: refundDestination });
-      }
-      await api.delete('/me');
-    },
-  });
+  return useMutation({ mutationFn: () => api.delete('/me') });
 }

@@ -29,6 +29,11 @@ function getVisitKey(appointmentId: string): QueryKey {
   return [...queryKeys.outcomes, 'visit', appointmentId];
 }
 
+/** One scope runs a visit's writes in order, so an earlier text cannot replace a later one. */
+function getDraftScope(appointmentId: string): { id: string } {
+  return { id: `outcome-draft-${appointmentId}` };
+}
+
 /** The signed-in patient's signed outcomes, newest first. */
 export function useRecord(): PagedOutcomes {
   const api = useApi();
@@ -115,8 +120,7 @@ export function useSaveOutcomeDraft(
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    // One scope runs the saves in order, so an earlier text cannot replace a later one.
-    scope: { id: `outcome-draft-${appointmentId}` },
+    scope: getDraftScope(appointmentId),
     mutationFn: body =>
       api.post('/appointments/{id}/outcomes', {
         path: { id: appointmentId },
@@ -133,7 +137,7 @@ export function useSaveOutcomeDraft(
   });
 }
 
-export function useDiscardOutcomeDraft(): UseMutationResult<
+export function useDiscardOutcomeDraft(appointmentId: string): UseMutationResult<
   undefined,
   Error,
   string
@@ -141,6 +145,7 @@ export function useDiscardOutcomeDraft(): UseMutationResult<
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
+    scope: getDraftScope(appointmentId),
     mutationFn: id => api.delete('/outcomes/{id}', { path: { id } }),
     onSuccess: () => invalidate('outcomes'),
   });

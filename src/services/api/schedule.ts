@@ -1,12 +1,8 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../contexts/ApiContext';
-import { queryKeys, useInvalidate } from './queryKeys';
+import { useAppointmentMutation, type AppointmentMutation } from './appointments';
+import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
 export function useScheduleCounts(): UseQueryResult<Schemas['ScheduleCounts']> {
@@ -21,14 +17,9 @@ export function useScheduleCounts(): UseQueryResult<Schemas['ScheduleCounts']> {
 export type VisitAction = 'complete' | 'no-show' | 'absence';
 
 /** Closes a visit, or reports that the doctor cannot attend it. */
-export function useVisitAction(
-  appointmentId: string,
-): UseMutationResult<Schemas['Appointment'], Error, VisitAction> {
+export function useVisitAction(appointmentId: string): AppointmentMutation<VisitAction> {
   const api = useApi();
-  const invalidate = useInvalidate();
-  return useMutation({
-    mutationFn: action =>
-      api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),
-    onSuccess: () => invalidate('appointments'),
-  });
+  return useAppointmentMutation(action =>
+    api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),
+  );
 }
