@@ -10,6 +10,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useFormatters } from '../i18n/useFormatters';
+import { useUnreadMessageCount } from '../services/api/threads';
 import { createThemedStyles } from '../styles/theme';
 import { radius, spacing } from '../styles/tokens';
 import type { DoctorTabParamList, PatientTabParamList } from './types';
@@ -46,7 +47,7 @@ function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const unreadMessageCount = 0;
+  const unreadMessageCount = useUnreadMessageCount();
 
   function selectTab(route: (typeof state.routes)[number]): void {
     const event = navigation.emit({

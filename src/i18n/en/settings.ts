@@ -14,10 +14,6 @@ export const settings = {
   language: 'Language',
   languageNames: { ar: 'العربية', en: 'English' },
   languageRestart: 'The app restarts to change the language.',
-  notifications: 'Notifications',
-  notificationsHint: 'Bookings, payments, messages and reminders',
-  notificationsBlocked: 'Allow notifications in your phone’s settings.',
-  openSystemSettings: 'Open settings',
   connectionCheck: 'Check camera and connection',
   careTeam: 'Who can see my record',
   exportData: 'Export my data',
@@ -76,6 +72,8 @@ export const settings = {
     retained:
       'Signed outcomes and basic payment records are retained, as the law requires.',
     refundTitle: 'Where should we send your money?',
+    addDestination: 'Add your account or wallet',
+    noDestination: 'You haven’t told us where to send your money. We can’t reach you after this.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage:

@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../contexts/SessionContext';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
-import { isApiError } from '../../services/api/apiError';
+import { isAccessError } from '../../services/api/apiError';
 import { useOutcome } from '../../services/api/outcomes';
 import type { Schemas } from '../../services/api/types';
 import { OutcomeDocument } from './OutcomeDocument';
@@ -30,8 +30,7 @@ export function OutcomeScreen({
   const user = useCurrentUser();
   const query = useOutcome(route.params.outcomeId);
   // Loaded data survives a failed refetch, but must not survive the end of a grant.
-  const isAccessDenied =
-    isApiError(query.error) && [403, 404].includes(query.error.status ?? 0);
+  const isAccessDenied = isAccessError(query.error);
 
   return (
     <QueryScreen

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { MenuRow } from '../../components/MenuRow';
+import { NotificationBell } from '../../components/NotificationBell';
 import { PagedList } from '../../components/PagedList';
 import { TabScreen } from '../../components/TabScreen';
 import type { PatientTabScreenProps } from '../../routes/types';
@@ -24,7 +25,7 @@ export function RecordScreen({
     <TabScreen
       title={t('title')}
       subtitle={t('subtitle')}
-      headerCard={<CareTeamSummary />}
+      headerAction={<NotificationBell />} headerCard={<CareTeamSummary />}
       isScrollable={false}
       hasOfflineBanner={recordQuery.data !== undefined}
     >

@@ -9,12 +9,18 @@ import type { Schemas } from '../../services/api/types';
 import { getJoinState } from '../../utils/appointment';
 import { getDayDifference } from '../../utils/time';
 
-interface Props extends Pick<ComponentProps<typeof Button>, 'size' | 'variant'> {
+interface Props extends Pick<
+  ComponentProps<typeof Button>,
+  'size' | 'variant'
+> {
   appointment: Schemas['Appointment'];
 }
 
 /** Opens the pre-call check. Before the join window it is disabled and says when it opens. */
-export function JoinVisitButton({ appointment, ...buttonProps }: Props): ReactElement {
+export function JoinVisitButton({
+  appointment,
+  ...buttonProps
+}: Props): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatInlineDateTime, formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -25,7 +31,9 @@ export function JoinVisitButton({ appointment, ...buttonProps }: Props): ReactEl
 
   function getLabel(): string {
     if (joinState !== 'not_open') {
-      return appointment.doctor_joined_at === undefined ? t('join') : t('rejoin');
+      return appointment.doctor_joined_at === undefined
+        ? t('join')
+        : t('rejoin');
     }
     return getDayDifference(opensAt, now) === 0
       ? t('visit.joinOpensAt', { time: formatTime(opensAt) })
@@ -38,7 +46,9 @@ export function JoinVisitButton({ appointment, ...buttonProps }: Props): ReactEl
       icon="videocam"
       label={getLabel()}
       isDisabled={joinState !== 'open' || !isOnline}
-      onPress={() => navigation.navigate('PreCall', { appointmentId: appointment.id })}
+      onPress={() =>
+        navigation.navigate('PreCall', { appointmentId: appointment.id })
+      }
     />
   );
 }

@@ -10,17 +10,26 @@ import { OutcomeForm } from './OutcomeForm';
 import { getOutcomeValues } from './outcomeSchema';
 import { useUnsentDraft } from './useOutcomeAutosave';
 
-export function OutcomeEditorScreen({ navigation, route }: ScreenProps<'OutcomeEditor'>): ReactElement {
+export function OutcomeEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'OutcomeEditor'>): ReactElement {
   const { t } = useTranslation('schedule');
   const target = route.params;
   const outcomesQuery = useVisitOutcomes(target.appointmentId);
   const unsentDraft = useUnsentDraft(target).data;
-  const title = target.correctsOutcomeId ? t('editor.correctionTitle') : t('editor.title');
+  const title = target.correctsOutcomeId
+    ? t('editor.correctionTitle')
+    : t('editor.title');
 
   return (
     <QueryScreen
       title={title}
-      query={unsentDraft === undefined ? { ...outcomesQuery, data: undefined } : outcomesQuery}
+      query={
+        unsentDraft === undefined
+          ? { ...outcomesQuery, data: undefined }
+          : outcomesQuery
+      }
     >
       {({ draft, signed }) => {
         if (signed && signed.id !== target.correctsOutcomeId) {
@@ -32,7 +41,8 @@ export function OutcomeEditorScreen({ navigation, route }: ScreenProps<'OutcomeE
                 message={t('editor.lockedMessage')}
                 action={{
                   label: t('visit.writeCorrection'),
-                  onPress: () => navigation.setParams({ correctsOutcomeId: signed.id }),
+                  onPress: () =>
+                    navigation.setParams({ correctsOutcomeId: signed.id }),
                 }}
               />
             </Screen>

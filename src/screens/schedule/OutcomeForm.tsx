@@ -35,33 +35,50 @@ interface Props {
   initialValues: OutcomeValues;
 }
 
-export function OutcomeForm({ title, target, draftId, baselineValues, initialValues }: Props): ReactElement {
+export function OutcomeForm({
+  title,
+  target,
+  draftId,
+  baselineValues,
+  initialValues,
+}: Props): ReactElement {
   const { t } = useTranslation(['schedule', 'record']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const patientName = useAppointment(target.appointmentId).data?.patient.full_name;
+  const patientName = useAppointment(target.appointmentId).data?.patient
+    .full_name;
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: valibotResolver(signableOutcomeSchema),
     defaultValues: initialValues,
   });
   const values = useWatch({ control, compute: getOutcomeValues });
-  const autosave = useOutcomeAutosave({ target, values, baselineValues, isPaused: isDiscarding });
+  const autosave = useOutcomeAutosave({
+    target,
+    values,
+    baselineValues,
+    isPaused: isDiscarding,
+  });
   const saveForPreview = useMutation({ mutationFn: autosave.saveNow });
   const discardDraft = useDiscardOutcomeDraft(target.appointmentId);
-  const saveStatus = autosave.status === 'saved' && draftId === undefined ? 'empty' : autosave.status;
+  const saveStatus =
+    autosave.status === 'saved' && draftId === undefined
+      ? 'empty'
+      : autosave.status;
 
   const openPreview = handleSubmit(() => {
     Keyboard.dismiss();
     saveForPreview.mutate(undefined, {
-      onSuccess: draft => navigation.navigate('OutcomePreview', { outcomeId: draft.id }),
+      onSuccess: draft =>
+        navigation.navigate('OutcomePreview', { outcomeId: draft.id }),
     });
   });
 
   function confirmDiscard(): void {
     if (draftId !== undefined) {
       discardDraft.mutate(draftId, {
-        onSuccess: () => void autosave.deleteUnsentDraft().finally(navigation.goBack),
+        onSuccess: () =>
+          void autosave.deleteUnsentDraft().finally(navigation.goBack),
       });
     }
   }
@@ -74,7 +91,11 @@ export function OutcomeForm({ title, target, draftId, baselineValues, initialVal
       footer={
         <>
           <ErrorNotice error={saveForPreview.error} />
-          <Text variant="caption" color={saveStatus === 'local' ? 'warning' : 'textMuted'} align="center">
+          <Text
+            variant="caption"
+            color={saveStatus === 'local' ? 'warning' : 'textMuted'}
+            align="center"
+          >
             {t(`editor.saveStatus.${saveStatus}`)}
           </Text>
           <Button
@@ -86,7 +107,9 @@ export function OutcomeForm({ title, target, draftId, baselineValues, initialVal
         </>
       }
     >
-      {target.correctsOutcomeId !== undefined && <Notice message={t('editor.correctionNotice')} />}
+      {target.correctsOutcomeId !== undefined && (
+        <Notice message={t('editor.correctionNotice')} />
+      )}
       <Card>
         <TextField
           multiline

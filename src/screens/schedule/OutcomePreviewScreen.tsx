@@ -16,7 +16,10 @@ import { OutcomeDocument } from '../record/OutcomeDocument';
 /** This screen and the editor under it. */
 const EDITING_SCREEN_COUNT = 2;
 
-export function OutcomePreviewScreen({ navigation, route }: ScreenProps<'OutcomePreview'>): ReactElement {
+export function OutcomePreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'OutcomePreview'>): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const { haptics } = useServices();
   const showToast = useToast();
@@ -52,11 +55,16 @@ export function OutcomePreviewScreen({ navigation, route }: ScreenProps<'Outcome
                 onPress={() => setIsConfirming(true)}
               />
             ) : (
-              <Button label={t('common:actions.done')} onPress={returnToVisit} />
+              <Button
+                label={t('common:actions.done')}
+                onPress={returnToVisit}
+              />
             )
           }
         >
-          {outcome.status === 'draft' && <Notice icon="eye-outline" message={t('preview.notice')} />}
+          {outcome.status === 'draft' && (
+            <Notice icon="eye-outline" message={t('preview.notice')} />
+          )}
           <OutcomeDocument outcome={outcome} />
           <ConfirmSheet
             isVisible={isConfirming && outcome.status === 'draft'}

@@ -24,7 +24,10 @@ export function PatientHeader({
   const { t } = useTranslation();
   const { formatDetails, formatList, formatYears } = useFormatters();
   const { id, full_name, sex, age } = appointment.patient;
-  const description = sex && age !== undefined ? formatList([t(`sex.${sex}`), formatYears(age)]) : '';
+  const description =
+    sex && age !== undefined
+      ? formatList([t(`sex.${sex}`), formatYears(age)])
+      : '';
 
   return (
     <View style={styles.header}>
@@ -42,7 +45,11 @@ export function PatientHeader({
   );
 }
 
-export function VisitBadge({ appointment }: { appointment: Appointment }): ReactElement {
+export function VisitBadge({
+  appointment,
+}: {
+  appointment: Appointment;
+}): ReactElement {
   const { t } = useTranslation('schedule');
   if (isPatientWaiting(appointment)) {
     return <Badge tone="success" label={t('waiting')} />;

@@ -12,9 +12,16 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../styles/tokens';
 import { OUTCOME_LIMITS, type OutcomeValues } from './outcomeSchema';
 
-export function PrescriptionFields({ control }: { control: Control<OutcomeValues> }): ReactElement {
+export function PrescriptionFields({
+  control,
+}: {
+  control: Control<OutcomeValues>;
+}): ReactElement {
   const { t } = useTranslation('schedule');
-  const { fields, append, remove } = useFieldArray({ control, name: 'prescriptions' });
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'prescriptions',
+  });
 
   return (
     <>
@@ -22,7 +29,12 @@ export function PrescriptionFields({ control }: { control: Control<OutcomeValues
         <Card key={field.id}>
           <View style={styles.header}>
             <Icon name="medkit-outline" size={18} />
-            <Text role="heading" variant="label" color="primary" style={styles.title}>
+            <Text
+              role="heading"
+              variant="label"
+              color="primary"
+              style={styles.title}
+            >
               {t('editor.medicineNumber', { position: index + 1 })}
             </Text>
             <IconButton

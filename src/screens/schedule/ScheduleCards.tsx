@@ -24,7 +24,10 @@ export function FeaturedVisitCard({ appointment }: Props): ReactElement {
 
   return (
     <Card isHighlighted>
-      <PatientHeader appointment={appointment} detail={formatTime(appointment.starts_at)} />
+      <PatientHeader
+        appointment={appointment}
+        detail={formatTime(appointment.starts_at)}
+      />
       <Text variant="bodySmall" direction="content" numberOfLines={3}>
         {appointment.reason || t('noReason')}
       </Text>
@@ -34,14 +37,18 @@ export function FeaturedVisitCard({ appointment }: Props): ReactElement {
           variant="outline"
           size="compact"
           label={t('openVisit')}
-          onPress={() => navigation.navigate('Visit', { appointmentId: appointment.id })}
+          onPress={() =>
+            navigation.navigate('Visit', { appointmentId: appointment.id })
+          }
         />
       </ButtonRow>
     </Card>
   );
 }
 
-export const VisitCard = memo(function VisitCard({ appointment }: Props): ReactElement {
+export const VisitCard = memo(function VisitCard({
+  appointment,
+}: Props): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -49,7 +56,9 @@ export const VisitCard = memo(function VisitCard({ appointment }: Props): ReactE
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate('Visit', { appointmentId: appointment.id })}
+      onPress={() =>
+        navigation.navigate('Visit', { appointmentId: appointment.id })
+      }
     >
       <Text variant="label" color="primary" style={styles.time}>
         {formatTime(appointment.starts_at)}
@@ -59,7 +68,13 @@ export const VisitCard = memo(function VisitCard({ appointment }: Props): ReactE
           <Text variant="heading" numberOfLines={2}>
             {appointment.patient.full_name || t('common:deletedUser')}
           </Text>
-          <Text variant="bodySmall" color="textMuted" direction="content" align="start" numberOfLines={1}>
+          <Text
+            variant="bodySmall"
+            color="textMuted"
+            direction="content"
+            align="start"
+            numberOfLines={1}
+          >
             {appointment.reason || t('noReason')}
           </Text>
         </View>

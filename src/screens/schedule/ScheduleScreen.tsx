@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CountsRow } from '../../components/CountsRow';
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationBell } from '../../components/NotificationBell';
+import { NotificationInvitation } from '../../components/NotificationInvitation';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Segments } from '../../components/Segments';
@@ -35,13 +37,16 @@ export function ScheduleScreen(): ReactElement {
   const now = useServerNow(REFRESH_INTERVAL_MS);
   const [scope, setScope] = useState<Scope>('upcoming');
   const query = useAppointments(scope);
-  const rows = useMemo(() => query.data && buildScheduleRows(query.data, now), [query.data, now]);
+  const rows = useMemo(
+    () => query.data && buildScheduleRows(query.data, now),
+    [query.data, now],
+  );
 
   return (
     <TabScreen
       title={t('title')}
       subtitle={formatLongDay(now)}
-      headerCard={<CountsCard />}
+      headerAction={<NotificationBell />} headerCard={<CountsCard />}
       isScrollable={false}
       hasOfflineBanner={rows !== undefined}
     >
@@ -50,12 +55,13 @@ export function ScheduleScreen(): ReactElement {
         keyExtractor={row => row.appointment.id}
         renderItem={({ item }) => <ScheduleItem row={item} now={now} />}
         onRefresh={() => invalidate('appointments')}
-        header={
-          <Segments
-            options={SCOPES.map(value => ({ value, label: t(`scopes.${value}`) }))}
+        header={<View style={styles.header}>{Boolean(rows?.length) && <NotificationInvitation />}<Segments
+            options={SCOPES.map(value => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
             value={scope}
-            onChange={setScope}
-          />
+            onChange={setScope} /></View>
         }
         empty={<EmptySchedule scope={scope} />}
       />
@@ -76,14 +82,23 @@ function CountsCard(): ReactElement {
         items={[
           { label: t('counts.today'), value: formatCount(counts?.today_count) },
           { label: t('counts.week'), value: formatCount(counts?.week_count) },
-          { label: t('counts.toSign'), value: formatCount(counts?.to_sign_count) },
+          {
+            label: t('counts.toSign'),
+            value: formatCount(counts?.to_sign_count),
+          },
         ]}
       />
     </Card>
   );
 }
 
-function ScheduleItem({ row, now }: { row: ScheduleRow; now: number }): ReactElement {
+function ScheduleItem({
+  row,
+  now,
+}: {
+  row: ScheduleRow;
+  now: number;
+}): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatDay } = useFormatters();
   const { appointment, heading } = row;
@@ -95,7 +110,11 @@ function ScheduleItem({ row, now }: { row: ScheduleRow; now: number }): ReactEle
     <View style={styles.item}>
       {heading !== null && (
         <SectionHeader
-          title={heading === 'later_today' ? t('laterToday') : formatDay(appointment.starts_at, now)}
+          title={
+            heading === 'later_today'
+              ? t('laterToday')
+              : formatDay(appointment.starts_at, now)
+          }
         />
       )}
       <VisitCard appointment={appointment} />
@@ -116,7 +135,8 @@ function EmptySchedule({ scope }: { scope: Scope }): ReactElement {
         message={t('empty.unverified.message')}
         action={{
           label: t('empty.unverified.action'),
-          onPress: () => navigation.navigate('DoctorTabs', { screen: 'DoctorProfile' }),
+          onPress: () =>
+            navigation.navigate('DoctorTabs', { screen: 'DoctorProfile' }),
         }}
       />
     );
@@ -128,11 +148,14 @@ function EmptySchedule({ scope }: { scope: Scope }): ReactElement {
       message={t(`empty.${scope}.message`)}
       action={
         scope === 'upcoming'
-          ? { label: t('empty.setHours'), onPress: () => navigation.navigate('Availability') }
+          ? {
+              label: t('empty.setHours'),
+              onPress: () => navigation.navigate('Availability'),
+            }
           : undefined
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: spacing.sm } });
+const styles = StyleSheet.create({ header: {gap: spacing.md}, item: { gap: spacing.sm } });

@@ -30,7 +30,9 @@ function SharedOutcomes({ appointment }: Props): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const getErrorMessage = useErrorMessage();
   const query = useSharedRecord(appointment.patient_id);
-  const outcomes = query.data?.filter(outcome => outcome.appointment_id !== appointment.id);
+  const outcomes = query.data?.filter(
+    outcome => outcome.appointment_id !== appointment.id,
+  );
 
   if (isAccessError(query.error)) {
     return (
@@ -47,7 +49,10 @@ function SharedOutcomes({ appointment }: Props): ReactElement {
       <Notice
         tone="warning"
         message={getErrorMessage(query.error)}
-        action={{ label: t('common:actions.retry'), onPress: () => void query.refetch() }}
+        action={{
+          label: t('common:actions.retry'),
+          onPress: () => void query.refetch(),
+        }}
       />
     ) : (
       <SkeletonCards cardCount={1} />
@@ -56,7 +61,11 @@ function SharedOutcomes({ appointment }: Props): ReactElement {
   return (
     <>
       {outcomes.length === 0 && (
-        <Notice tone="primary" icon="document-text-outline" message={t('visit.recordEmpty')} />
+        <Notice
+          tone="primary"
+          icon="document-text-outline"
+          message={t('visit.recordEmpty')}
+        />
       )}
       {outcomes.map(outcome => (
         <OutcomeCard key={outcome.id} outcome={outcome} />

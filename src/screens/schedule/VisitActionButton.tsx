@@ -15,7 +15,11 @@ interface Props {
 }
 
 /** A button for an action that cannot be undone, with the sheet that confirms it. */
-export function VisitActionButton({ appointment, action, variant }: Props): ReactElement {
+export function VisitActionButton({
+  appointment,
+  action,
+  variant,
+}: Props): ReactElement {
   const { t } = useTranslation('schedule');
   const showToast = useToast();
   const isOnline = useIsOnline();

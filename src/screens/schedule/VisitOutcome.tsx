@@ -48,14 +48,21 @@ export function WriteOutcomeButton({
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const hasDraft = useVisitOutcomes(appointmentId).data?.draft !== undefined;
-  const firstLabel = correctsOutcomeId ? t('visit.writeCorrection') : t('visit.writeOutcome');
+  const firstLabel = correctsOutcomeId
+    ? t('visit.writeCorrection')
+    : t('visit.writeOutcome');
 
   return (
     <Button
       variant={variant}
       icon="create-outline"
       label={hasDraft ? t('visit.continueDraft') : firstLabel}
-      onPress={() => navigation.navigate('OutcomeEditor', { appointmentId, correctsOutcomeId })}
+      onPress={() =>
+        navigation.navigate('OutcomeEditor', {
+          appointmentId,
+          correctsOutcomeId,
+        })
+      }
     />
   );
 }

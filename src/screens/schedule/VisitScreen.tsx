@@ -25,7 +25,13 @@ import { SharedRecord } from './SharedRecord';
 import { VisitActionButton } from './VisitActionButton';
 import { VisitNotice } from './VisitNotice';
 import { VisitOutcome, WriteOutcomeButton } from './VisitOutcome';
-import { canReportAbsence, getClosingAction, isBookingValid, isVisitHeld, needsOutcome } from './visitRules';
+import {
+  canReportAbsence,
+  getClosingAction,
+  isBookingValid,
+  isVisitHeld,
+  needsOutcome,
+} from './visitRules';
 
 type Appointment = Schemas['Appointment'];
 
@@ -45,14 +51,19 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   );
 }
 
-function LoadedVisit({ appointment }: { appointment: Appointment }): ReactElement {
+function LoadedVisit({
+  appointment,
+}: {
+  appointment: Appointment;
+}): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatDateTime, formatDuration } = useFormatters();
   const navigation = useNavigation();
   const invalidate = useInvalidate();
   const now = useServerNow();
   const { patient } = appointment;
-  const canReachPatient = isBookingValid(appointment) && patient.full_name !== '';
+  const canReachPatient =
+    isBookingValid(appointment) && patient.full_name !== '';
 
   return (
     <Screen
@@ -63,7 +74,9 @@ function LoadedVisit({ appointment }: { appointment: Appointment }): ReactElemen
           <IconButton
             icon="chatbubble-ellipses-outline"
             label={t('visit.message', { context: patient.sex })}
-            onPress={() => navigation.navigate('Thread', { participantId: patient.id })}
+            onPress={() =>
+              navigation.navigate('Thread', { participantId: patient.id })
+            }
           />
         )
       }
@@ -81,7 +94,9 @@ function LoadedVisit({ appointment }: { appointment: Appointment }): ReactElemen
         <InfoRow
           icon="time-outline"
           label={t('visit.length')}
-          value={formatDuration(toEpochMs(appointment.ends_at) - toEpochMs(appointment.starts_at))}
+          value={formatDuration(
+            toEpochMs(appointment.ends_at) - toEpochMs(appointment.starts_at),
+          )}
         />
         <InfoRow
           icon="barcode-outline"
@@ -91,35 +106,58 @@ function LoadedVisit({ appointment }: { appointment: Appointment }): ReactElemen
         />
       </Card>
       <TitledCard icon="clipboard-outline" title={t('visit.reason')}>
-        <Text direction="content" color={appointment.reason ? 'text' : 'textMuted'}>
+        <Text
+          direction="content"
+          color={appointment.reason ? 'text' : 'textMuted'}
+        >
           {appointment.reason || t('noReason')}
         </Text>
       </TitledCard>
-      {canReachPatient && isVisitHeld(appointment) && <VisitOutcome appointment={appointment} />}
+      {canReachPatient && isVisitHeld(appointment) && (
+        <VisitOutcome appointment={appointment} />
+      )}
       {canReachPatient && <SharedRecord appointment={appointment} />}
       {canReportAbsence(appointment) && (
-        <VisitActionButton appointment={appointment} action="absence" variant="dangerText" />
+        <VisitActionButton
+          appointment={appointment}
+          action="absence"
+          variant="dangerText"
+        />
       )}
     </Screen>
   );
 }
 
 /** Returns the visit's next step, or null when it has none. */
-function renderFooter(appointment: Appointment, now: number): ReactElement | null {
+function renderFooter(
+  appointment: Appointment,
+  now: number,
+): ReactElement | null {
   const joinState = getJoinState(appointment, now);
   const closingAction = getClosingAction(appointment, now);
 
   if (closingAction !== null) {
     return (
       <>
-        <VisitActionButton key={closingAction} appointment={appointment} action={closingAction} />
+        <VisitActionButton
+          key={closingAction}
+          appointment={appointment}
+          action={closingAction}
+        />
         {joinState === 'open' && (
-          <JoinVisitButton appointment={appointment} variant="text" size="compact" />
+          <JoinVisitButton
+            appointment={appointment}
+            variant="text"
+            size="compact"
+          />
         )}
       </>
     );
   }
-  if (joinState === 'open' || (joinState === 'not_open' && !appointment.is_doctor_absent)) {
+  if (
+    joinState === 'open' ||
+    (joinState === 'not_open' && !appointment.is_doctor_absent)
+  ) {
     return <JoinVisitButton appointment={appointment} />;
   }
   if (needsOutcome(appointment)) {

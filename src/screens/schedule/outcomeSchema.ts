@@ -1,11 +1,17 @@
 import * as v from 'valibot';
 
 import type { Schemas } from '../../services/api/types';
-import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/schemas';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+} from '../../utils/schemas';
 
 type Prescription = Schemas['Prescription'];
 
-export type OutcomeValues = Omit<Schemas['OutcomeRequest'], 'corrects_outcome_id'>;
+export type OutcomeValues = Omit<
+  Schemas['OutcomeRequest'],
+  'corrects_outcome_id'
+>;
 
 export const OUTCOME_LIMITS = {
   diagnosis: 2000,
@@ -24,7 +30,10 @@ const prescriptionSchema = v.pipe(
     duration: createOptionalTextSchema(OUTCOME_LIMITS.duration),
   }),
   v.forward(
-    v.check(prescription => prescription.drug !== '' || isBlank(prescription), 'required'),
+    v.check(
+      prescription => prescription.drug !== '' || isBlank(prescription),
+      'required',
+    ),
     ['drug'],
   ),
 );
@@ -38,7 +47,9 @@ export const signableOutcomeSchema = v.object({
 });
 
 /** Picks the written content of `source`, without the prescriptions that were left blank. */
-export function getOutcomeValues(source: OutcomeValues | undefined): OutcomeValues {
+export function getOutcomeValues(
+  source: OutcomeValues | undefined,
+): OutcomeValues {
   return {
     diagnosis: source?.diagnosis ?? '',
     prescriptions: (source?.prescriptions ?? [])

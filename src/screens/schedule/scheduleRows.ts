@@ -13,7 +13,10 @@ export interface ScheduleRow {
 }
 
 /** Features each visit that can be joined now, or else today's next confirmed one if it is first. */
-export function buildScheduleRows(appointments: readonly Appointment[], now: number): ScheduleRow[] {
+export function buildScheduleRows(
+  appointments: readonly Appointment[],
+  now: number,
+): ScheduleRow[] {
   const today = getCairoDate(now);
   let previousDate: string | null = null;
   let hasFeaturedRow = false;
@@ -21,8 +24,12 @@ export function buildScheduleRows(appointments: readonly Appointment[], now: num
   return appointments.map((appointment, index) => {
     const date = getCairoDate(appointment.starts_at);
     const joinState = getJoinState(appointment, now);
-    const isNextToday = index === 0 && date === today && joinState === 'not_open';
-    if ((joinState === 'open' || isNextToday) && !appointment.is_doctor_absent) {
+    const isNextToday =
+      index === 0 && date === today && joinState === 'not_open';
+    if (
+      (joinState === 'open' || isNextToday) &&
+      !appointment.is_doctor_absent
+    ) {
       hasFeaturedRow = true;
       return { appointment, isFeatured: true, heading: null };
     }
@@ -30,6 +37,10 @@ export function buildScheduleRows(appointments: readonly Appointment[], now: num
     const isFirstOfDay = date !== previousDate;
     previousDate = date;
     const heading = date === today && hasFeaturedRow ? 'later_today' : 'day';
-    return { appointment, isFeatured: false, heading: isFirstOfDay ? heading : null };
+    return {
+      appointment,
+      isFeatured: false,
+      heading: isFirstOfDay ? heading : null,
+    };
   });
 }

@@ -14,12 +14,17 @@ const AUTOSAVE_DELAY_MS = 1000;
 
 export type DraftTarget = RootStackParamList['OutcomeEditor'];
 
-function getStorageKey({ appointmentId, correctsOutcomeId }: DraftTarget): string {
+function getStorageKey({
+  appointmentId,
+  correctsOutcomeId,
+}: DraftTarget): string {
   return `outcomeDraft.${correctsOutcomeId ?? appointmentId}`;
 }
 
 /** Text that an earlier editor left on the device before the server had it, or null. */
-export function useUnsentDraft(target: DraftTarget): UseQueryResult<OutcomeValues | null> {
+export function useUnsentDraft(
+  target: DraftTarget,
+): UseQueryResult<OutcomeValues | null> {
   const storage = useUserStorage();
   const storageKey = getStorageKey(target);
   return useQuery({
@@ -55,7 +60,9 @@ export function useOutcomeAutosave(options: AutosaveOptions): OutcomeAutosave {
   const { crashReports } = useServices();
   const isOnline = useIsOnline();
   const saveDraft = useSaveOutcomeDraft(target.appointmentId);
-  const [savedContent, setSavedContent] = useState(() => JSON.stringify(baselineValues));
+  const [savedContent, setSavedContent] = useState(() =>
+    JSON.stringify(baselineValues),
+  );
   const storageKey = getStorageKey(target);
   const content = JSON.stringify(values);
   const hasUnsentChanges = content !== savedContent;
@@ -73,15 +80,21 @@ export function useOutcomeAutosave(options: AutosaveOptions): OutcomeAutosave {
   const deleteUnsentDraft = (): Promise<void> => storage.remove(storageKey);
 
   const updateStoredCopy = useEffectEvent(() => {
-    const update = hasUnsentChanges ? storage.write(storageKey, values) : deleteUnsentDraft();
+    const update = hasUnsentChanges
+      ? storage.write(storageKey, values)
+      : deleteUnsentDraft();
     update.catch((error: unknown) => crashReports.reportError(error));
   });
   useEffect(() => updateStoredCopy(), [content, savedContent]);
 
   // A failure shows as the `local` status, and the next change or reconnection retries.
-  const sendInBackground = useEffectEvent(() => void saveNow().catch(() => undefined));
+  const sendInBackground = useEffectEvent(
+    () => void saveNow().catch(() => undefined),
+  );
   useEffect(() => {
-    const timer = shouldSend ? setTimeout(() => sendInBackground(), AUTOSAVE_DELAY_MS) : undefined;
+    const timer = shouldSend
+      ? setTimeout(() => sendInBackground(), AUTOSAVE_DELAY_MS)
+      : undefined;
     return () => clearTimeout(timer);
   }, [shouldSend, content]);
 
@@ -95,5 +108,9 @@ export function useOutcomeAutosave(options: AutosaveOptions): OutcomeAutosave {
   useEffect(() => () => sendOnUnmount(), []);
 
   const unsentStatus = isOnline && !saveDraft.isError ? 'saving' : 'local';
-  return { status: hasUnsentChanges ? unsentStatus : 'saved', saveNow, deleteUnsentDraft };
+  return {
+    status: hasUnsentChanges ? unsentStatus : 'saved',
+    saveNow,
+    deleteUnsentDraft,
+  };
 }

@@ -16,8 +16,14 @@ export function isVisitHeld(appointment: Appointment): boolean {
 }
 
 /** Returns the action that closes a running visit, or null while neither is possible. */
-export function getClosingAction(appointment: Appointment, now: number): 'complete' | 'no-show' | null {
-  if (appointment.status !== 'in_progress' || appointment.doctor_joined_at === undefined) {
+export function getClosingAction(
+  appointment: Appointment,
+  now: number,
+): 'complete' | 'no-show' | null {
+  if (
+    appointment.status !== 'in_progress' ||
+    appointment.doctor_joined_at === undefined
+  ) {
     return null;
   }
   if (appointment.patient_joined_at !== undefined) {
@@ -44,10 +50,20 @@ export function isBookingValid({ status }: Appointment): boolean {
 }
 
 export function isPatientWaiting(appointment: Appointment): boolean {
-  return appointment.status === 'in_progress' && appointment.is_other_side_in_call;
+  return (
+    appointment.status === 'in_progress' && appointment.is_other_side_in_call
+  );
 }
 
 /** A deleted patient has no name, and no record to sign an outcome into. */
-export function needsOutcome({ status, outcome_id, patient }: Appointment): boolean {
-  return status === 'completed' && outcome_id === undefined && patient.full_name !== '';
+export function needsOutcome({
+  status,
+  outcome_id,
+  patient,
+}: Appointment): boolean {
+  return (
+    status === 'completed' &&
+    outcome_id === undefined &&
+    patient.full_name !== ''
+  );
 }

@@ -17,7 +17,10 @@ import { TitledCard } from '../../components/TitledCard';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useCurrentUser, useSession } from '../../contexts/SessionContext';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useDeleteAccount, useDeletionPreview } from '../../services/api/account';
+import {
+  useDeleteAccount,
+  useDeletionPreview,
+} from '../../services/api/account';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
 import { RefundDestinationSheet } from '../payment/RefundDestinationSheet';
@@ -42,10 +45,13 @@ function LoadedDeletion({ preview }: PreviewProps): ReactElement {
   const isOnline = useIsOnline();
   const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const lacksRefundDestination = preview.refund_egp > 0 && !preview.refund_destination;
+  const lacksRefundDestination =
+    preview.refund_egp > 0 && !preview.refund_destination;
 
   function confirmDeletion(): void {
-    deleteAccount.mutate(undefined, { onSuccess: () => void session.signOut('account_deleted') });
+    deleteAccount.mutate(undefined, {
+      onSuccess: () => void session.signOut('account_deleted'),
+    });
   }
 
   return (
@@ -79,7 +85,9 @@ function LoadedDeletion({ preview }: PreviewProps): ReactElement {
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       >
-        {lacksRefundDestination && <Notice tone="warning" message={t('deletion.noDestination')} />}
+        {lacksRefundDestination && (
+          <Notice tone="warning" message={t('deletion.noDestination')} />
+        )}
       </ConfirmSheet>
     </Screen>
   );
@@ -93,7 +101,9 @@ function RefundCard({ preview }: PreviewProps): ReactElement {
 
   return (
     <TitledCard icon="cash-outline" title={t('deletion.refundTitle')}>
-      <Text variant="bodySmall">{t('deletion.refund', { amount: formatMoney(preview.refund_egp) })}</Text>
+      <Text variant="bodySmall">
+        {t('deletion.refund', { amount: formatMoney(preview.refund_egp) })}
+      </Text>
       {destination && (
         <InfoRow
           label={t(`payment:methods.${destination.method}`)}
@@ -104,7 +114,9 @@ function RefundCard({ preview }: PreviewProps): ReactElement {
       <Button
         variant={destination ? 'outline' : 'primary'}
         size="compact"
-        label={destination ? t('common:actions.edit') : t('deletion.addDestination')}
+        label={
+          destination ? t('common:actions.edit') : t('deletion.addDestination')
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <RefundDestinationSheet
@@ -124,16 +136,30 @@ function DeletionEffects({ preview }: PreviewProps): ReactElement {
   return (
     <Card>
       <SectionHeader title={t('deletion.effectsTitle')} />
-      {count > 0 && <EffectRow icon="calendar-outline" text={t('deletion.appointments', { count })} />}
+      {count > 0 && (
+        <EffectRow
+          icon="calendar-outline"
+          text={t('deletion.appointments', { count })}
+        />
+      )}
       {count > 0 && role === 'doctor' && (
         <EffectRow icon="cash-outline" text={t('deletion.patientsRefunded')} />
       )}
-      <EffectRow icon="trash-outline" text={t(`deletion.removed.${role ?? 'other'}`)} />
+      <EffectRow
+        icon="trash-outline"
+        text={t(`deletion.removed.${role ?? 'other'}`)}
+      />
     </Card>
   );
 }
 
-function EffectRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function EffectRow({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string;
+}): ReactElement {
   return (
     <View style={styles.effect}>
       <IconCircle icon={icon} tone="danger" size={36} />

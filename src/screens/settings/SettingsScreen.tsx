@@ -20,6 +20,7 @@ import {
 } from '../../services/api/account';
 import { spacing } from '../../styles/tokens';
 import { isolateLeftToRight } from '../../utils/text';
+import { NotificationSettingRow } from '../notifications/NotificationSettingRow';
 import { LanguageRow } from './LanguageRow';
 import { SettingsSection } from './SettingsSection';
 
@@ -88,6 +89,7 @@ function SettingsSections(): ReactElement {
     <>
       <SettingsSection title={t('sections.preferences')}>
         <LanguageRow />
+<NotificationSettingRow />
         {role !== null && (
           <MenuRow
             icon="videocam-outline"

@@ -41,6 +41,11 @@ export function isConnectionError(error: unknown): boolean {
   return isApiError(error, 'network') || isApiError(error, 'timeout');
 }
 
+/** Whether the user may not, or may no longer, read the resource. */
+export function isAccessError(error: unknown): boolean {
+  return isApiError(error) && (error.status === 403 || error.status === 404);
+}
+
 export function convertToApiError(error: unknown): ApiError {
   if (isCancel(error)) {
     return new ApiError({

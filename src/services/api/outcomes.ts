@@ -137,11 +137,9 @@ export function useSaveOutcomeDraft(
   });
 }
 
-export function useDiscardOutcomeDraft(appointmentId: string): UseMutationResult<
-  undefined,
-  Error,
-  string
-> {
+export function useDiscardOutcomeDraft(
+  appointmentId: string,
+): UseMutationResult<undefined, Error, string> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({

@@ -1,7 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../contexts/ApiContext';
-import { useAppointmentMutation, type AppointmentMutation } from './appointments';
+import {
+  useAppointmentMutation,
+  type AppointmentMutation,
+} from './appointments';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -17,7 +20,9 @@ export function useScheduleCounts(): UseQueryResult<Schemas['ScheduleCounts']> {
 export type VisitAction = 'complete' | 'no-show' | 'absence';
 
 /** Closes a visit, or reports that the doctor cannot attend it. */
-export function useVisitAction(appointmentId: string): AppointmentMutation<VisitAction> {
+export function useVisitAction(
+  appointmentId: string,
+): AppointmentMutation<VisitAction> {
   const api = useApi();
   return useAppointmentMutation(action =>
     api.post(`/appointments/{id}/${action}`, { path: { id: appointmentId } }),

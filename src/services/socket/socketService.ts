@@ -44,7 +44,7 @@ export interface SocketServiceOptions {
   url: string;
   token: string;
   connectivity: ConnectivityService;
-  /** The server refused or closed the connection, as it does when the session has ended. */
+  /** Called before each retry of a connection that the server refused or closed, as it does when the session ends. */
   onRefusal?: () => void;
 }
 
@@ -82,11 +82,7 @@ export function createSocketService(
     const delayMs = MIN_RECONNECTION_DELAY_MS * 2 ** refusalCount;
     refusalCount += 1;
     clearTimeout(refusalTimer);
-    refusalTimer = setTimeout(
-      reconnect,
-      Math.min(delayMs, MAX_RECONNECTION_DELAY_MS),
-    );
-    options.onRefusal?.();
+    refusalTimer = setTimeout(() => { options.onRefusal?.(); reconnect(); }, Math.min(delayMs, MAX_RECONNECTION_DELAY_MS));
   }
 
   socket.on('session:ready', () => {
