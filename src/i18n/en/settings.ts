@@ -73,7 +73,8 @@ export const settings = {
       'Signed outcomes and basic payment records are retained, as the law requires.',
     refundTitle: 'Where should we send your money?',
     addDestination: 'Add your account or wallet',
-    noDestination: 'You haven’t told us where to send your money. We can’t reach you after this.',
+    noDestination:
+      'You haven’t told us where to send your money. We can’t reach you after this.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage:

@@ -25,7 +25,8 @@ export function RecordScreen({
     <TabScreen
       title={t('title')}
       subtitle={t('subtitle')}
-      headerAction={<NotificationBell />} headerCard={<CareTeamSummary />}
+      headerAction={<NotificationBell />}
+      headerCard={<CareTeamSummary />}
       isScrollable={false}
       hasOfflineBanner={recordQuery.data !== undefined}
     >

@@ -46,7 +46,8 @@ export function ScheduleScreen(): ReactElement {
     <TabScreen
       title={t('title')}
       subtitle={formatLongDay(now)}
-      headerAction={<NotificationBell />} headerCard={<CountsCard />}
+      headerAction={<NotificationBell />}
+      headerCard={<CountsCard />}
       isScrollable={false}
       hasOfflineBanner={rows !== undefined}
     >
@@ -55,13 +56,18 @@ export function ScheduleScreen(): ReactElement {
         keyExtractor={row => row.appointment.id}
         renderItem={({ item }) => <ScheduleItem row={item} now={now} />}
         onRefresh={() => invalidate('appointments')}
-        header={<View style={styles.header}>{Boolean(rows?.length) && <NotificationInvitation />}<Segments
-            options={SCOPES.map(value => ({
-              value,
-              label: t(`scopes.${value}`),
-            }))}
-            value={scope}
-            onChange={setScope} /></View>
+        header={
+          <View style={styles.header}>
+            {Boolean(rows?.length) && <NotificationInvitation />}
+            <Segments
+              options={SCOPES.map(value => ({
+                value,
+                label: t(`scopes.${value}`),
+              }))}
+              value={scope}
+              onChange={setScope}
+            />
+          </View>
         }
         empty={<EmptySchedule scope={scope} />}
       />
@@ -158,4 +164,7 @@ function EmptySchedule({ scope }: { scope: Scope }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: {gap: spacing.md}, item: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  item: { gap: spacing.sm },
+});

@@ -89,7 +89,7 @@ function SettingsSections(): ReactElement {
     <>
       <SettingsSection title={t('sections.preferences')}>
         <LanguageRow />
-<NotificationSettingRow />
+        <NotificationSettingRow />
         {role !== null && (
           <MenuRow
             icon="videocam-outline"

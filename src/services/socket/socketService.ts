@@ -82,7 +82,13 @@ export function createSocketService(
     const delayMs = MIN_RECONNECTION_DELAY_MS * 2 ** refusalCount;
     refusalCount += 1;
     clearTimeout(refusalTimer);
-    refusalTimer = setTimeout(() => { options.onRefusal?.(); reconnect(); }, Math.min(delayMs, MAX_RECONNECTION_DELAY_MS));
+    refusalTimer = setTimeout(
+      () => {
+        options.onRefusal?.();
+        reconnect();
+      },
+      Math.min(delayMs, MAX_RECONNECTION_DELAY_MS),
+    );
   }
 
   socket.on('session:ready', () => {
