@@ -1,7 +1,9 @@
 import type { Schemas } from '../services/api/types';
-import { toEpochMs } from './time';
+import { HOUR_MS, toEpochMs } from './time';
 
 type Appointment = Schemas['Appointment'];
+
+const CHANGE_NOTICE_MS = 12 * HOUR_MS;
 
 /** `unavailable`: the status allows no call at any time. */
 export type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
@@ -35,4 +37,9 @@ export function isHoldExpired(
   const isOverdue =
     hold_expires_at !== undefined && now >= toEpochMs(hold_expires_at);
   return status === 'expired' || (status === 'pending_payment' && isOverdue);
+}
+
+/** For a slot that is not booked yet, and so has no `change_deadline_at` from the server. */
+export function isTooCloseToChange(startsAt: string, now: number): boolean {
+  return toEpochMs(startsAt) - now < CHANGE_NOTICE_MS;
 }

@@ -6,7 +6,6 @@ export const payment = {
     transfer: 'التحويل',
     review: 'المراجعة',
     confirmed: 'التأكيد',
-    visit: 'الكشف',
   },
   methods: {
     instapay: 'إنستاباي',
@@ -35,6 +34,7 @@ export const payment = {
   },
   transfer: {
     title: 'حوّل المبلغ',
+    pastTitle: 'كيف حوّلت؟',
     method: 'طريقة التحويل',
     amount: 'المبلغ',
     reference: 'الرقم المرجعي',
@@ -46,7 +46,6 @@ export const payment = {
     title: 'أرفق الإيصال',
     label: 'الإيصال',
     prompt: 'اختر لقطة شاشة أو التقط صورة',
-    required: 'أرفق إيصال التحويل.',
     senderHint: 'الذي حوّلت منه المبلغ.',
     incomplete: 'أرفق الإيصال واكتب الرقم أو العنوان الذي حوّلت منه.',
     submit: 'أرسل الإيصال',

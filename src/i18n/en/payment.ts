@@ -6,7 +6,6 @@ export const payment = {
     transfer: 'Transfer',
     review: 'Review',
     confirmed: 'Confirmed',
-    visit: 'Visit',
   },
   methods: {
     instapay: 'InstaPay',
@@ -35,6 +34,7 @@ export const payment = {
   },
   transfer: {
     title: 'Send the transfer',
+    pastTitle: 'How you sent it',
     method: 'Transfer method',
     amount: 'Amount',
     reference: 'Reference',
@@ -47,7 +47,6 @@ export const payment = {
     title: 'Add the receipt',
     label: 'Receipt',
     prompt: 'Choose a screenshot or take a photo',
-    required: 'Add the receipt of your transfer.',
     senderHint: 'The one you sent the money from.',
     incomplete: 'Add the receipt and the number or address that you sent from.',
     submit: 'Send receipt',
