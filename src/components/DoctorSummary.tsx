@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface DoctorSummaryProps {
-  doctor: Schemas['DoctorSummary'];
+  doctor: Omit<Schemas['DoctorSummary'], 'years_experience' | 'fee_egp'>;
   /** Follows the specialty on the second line. */
   detail?: string;
   /** A third line. */

@@ -5,7 +5,7 @@ type Appointment = Schemas['Appointment'];
 
 const CHANGE_NOTICE_MS = 12 * HOUR_MS;
 
-/** `unavailable`: the status allows no call at any time. */
+/** `unavailable`: the status or the doctor's absence allows no call at any time. */
 export type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
 
 /** Compares the server's join window with `now`, which is server time in epoch milliseconds. */
@@ -14,6 +14,9 @@ export function getJoinState(appointment: Appointment, now: number): JoinState {
     appointment.status !== 'confirmed' &&
     appointment.status !== 'in_progress'
   ) {
+    return 'unavailable';
+  }
+  if (appointment.is_doctor_absent) {
     return 'unavailable';
   }
   if (now < toEpochMs(appointment.join_opens_at)) {

@@ -28,7 +28,7 @@ export const payment = {
     message: 'Reason: {{reason}}',
   },
   expired: {
-    title: 'This hold has expired',
+    title: 'This time is no longer held',
     message:
       'Don’t transfer anything now. If you already did, send the receipt and we’ll refund you.',
   },

@@ -32,10 +32,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   const stage = getAppointmentStage(appointment, now);
   const { doctor, hold_expires_at: holdExpiresAt, refund } = appointment;
 
-  const doctorValues = {
-    doctor: formatDoctorName(doctor),
-    context: doctor.sex,
-  };
+  const doctorName = formatDoctorName(doctor);
   const isHeld = stage === 'paymentDue' || stage === 'paymentRejected';
   const timeToStartMs = toEpochMs(appointment.starts_at) - now;
   const hasCountdown =
@@ -88,13 +85,16 @@ export const AppointmentCard = memo(function AppointmentCard({
         <Notice
           tone="success"
           icon="videocam-outline"
-          message={t('stages.doctorWaiting.title', doctorValues)}
+          message={t('stages.doctorWaiting.title', { doctor: doctorName })}
         />
       )}
       {stage === 'doctorAbsent' && (
         <Notice
           tone="warning"
-          message={t('stages.doctorAbsent.title', doctorValues)}
+          message={t('stages.doctorAbsent.title', {
+            doctor: doctorName,
+            context: doctor.sex,
+          })}
         />
       )}
       {appointment.reassignment && (

@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { DoctorSummary } from '../../components/DoctorSummary';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
+import { NotificationInvitation } from '../../components/NotificationInvitation';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -19,6 +20,7 @@ import { isHoldExpired } from '../../utils/appointment';
 import { SECOND_MS } from '../../utils/time';
 import { getPaymentResult } from '../payment/paymentState';
 import { AppointmentMenu } from './AppointmentMenu';
+import { isAwaitingVisit } from './appointmentStage';
 import { ProposalCard } from './ProposalCard';
 import { RefundCard } from './RefundCard';
 import { StageCard } from './StageCard';
@@ -116,6 +118,7 @@ function AppointmentDetail({
           </>
         ) : null}
       </Card>
+      {isAwaitingVisit(appointment, now) && <NotificationInvitation />}
       <AppointmentMenu appointment={appointment} now={now} />
     </Screen>
   );

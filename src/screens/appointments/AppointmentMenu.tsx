@@ -6,10 +6,8 @@ import { MenuRow } from '../../components/MenuRow';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
-import {
-  hasChangeDeadlinePassed,
-  isHoldExpired,
-} from '../../utils/appointment';
+import { hasChangeDeadlinePassed } from '../../utils/appointment';
+import { getPaymentResult, isSlotReleased } from '../payment/paymentState';
 import { isAwaitingVisit } from './appointmentStage';
 import { CancelSheet } from './CancelSheet';
 import { ChangeBlockedSheet } from './ChangeBlockedSheet';
@@ -32,13 +30,13 @@ export function AppointmentMenu({
     null,
   );
 
-  const { id: appointmentId, doctor, payment, status } = appointment;
-  const isExpired = isHoldExpired(appointment, now);
+  const { id: appointmentId, doctor, status } = appointment;
+  const isReleased = isSlotReleased(appointment, now);
   const isChangeable = isAwaitingVisit(appointment, now);
   const isLate = hasChangeDeadlinePassed(appointment, now);
-  const canMessage = status !== 'cancelled' && !isExpired && doctor.is_verified;
+  const canMessage = !isReleased && doctor.is_verified;
   const canSendLateReceipt =
-    isExpired && (!payment || payment.status === 'rejected');
+    isReleased && getPaymentResult(appointment) === null;
   const deadlineText = isLate
     ? undefined
     : t('menu.until', {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationBell } from '../../components/NotificationBell';
 import { PagedList } from '../../components/PagedList';
 import { Segments } from '../../components/Segments';
 import { TabScreen } from '../../components/TabScreen';
@@ -8,7 +9,6 @@ import { useServerNow } from '../../contexts/ApiContext';
 import { useAppointments } from '../../services/api/appointments';
 import { SECOND_MS } from '../../utils/time';
 import { useOpenDoctors } from '../doctors/useOpenDoctors';
-import { NotificationBell } from '../notifications/NotificationBell';
 import { AppointmentCard } from './AppointmentCard';
 
 const SCOPES = ['upcoming', 'past'] as const;

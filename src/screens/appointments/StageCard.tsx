@@ -85,17 +85,15 @@ export function StageCard({
   const { icon, tone, deadline } = stageStyles[stage];
   const deadlineAt = deadline && appointment[deadline];
 
-  const values = {
+  // Typed as a plain string, because only some of the stages' texts have a `_female` variant.
+  const context: string = appointment.doctor.sex;
+  const options = {
+    context,
     doctor: formatDoctorName(appointment.doctor),
     fee: formatMoney(appointment.fee_egp),
     deadline: deadlineAt ? formatInlineDateTime(deadlineAt, now) : '',
     reason: appointment.payment?.reject_reason ?? '',
   };
-  // Only some texts have a `_female` variant, which the key types cannot express.
-  const options: typeof values = Object.assign(
-    { context: appointment.doctor.sex },
-    values,
-  );
 
   return (
     <Card>

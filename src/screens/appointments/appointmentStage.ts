@@ -68,7 +68,7 @@ function getCallStage(appointment: Appointment, now: number): AppointmentStage {
   if (joinState === 'not_open') {
     return 'confirmed';
   }
-  if (joinState === 'closed') {
+  if (joinState !== 'open') {
     return 'joinClosed';
   }
   if (appointment.is_other_side_in_call) {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { NotificationBell } from '../../components/NotificationBell';
 import { PagedList } from '../../components/PagedList';
 import { TabScreen } from '../../components/TabScreen';
 import { useIsOnline, useServerNow } from '../../contexts/ApiContext';
@@ -12,7 +13,6 @@ import {
 } from '../../services/api/doctors';
 import { getCairoDate, MINUTE_MS } from '../../utils/time';
 import { useStartBooking } from '../booking/useStartBooking';
-import { NotificationBell } from '../notifications/NotificationBell';
 import { useResumePayment } from '../payment/useResumePayment';
 import { DoctorCard } from './DoctorCard';
 import { DoctorSearchBar } from './DoctorSearchBar';

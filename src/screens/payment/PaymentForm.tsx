@@ -15,12 +15,11 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useSubmitPayment } from '../../services/api/payments';
 import type { Schemas } from '../../services/api/types';
 import { useIdempotencyKey } from '../../services/api/useIdempotencyKey';
-import { isHoldExpired } from '../../utils/appointment';
 import { SECOND_MS } from '../../utils/time';
 import { BookingProgress } from './BookingProgress';
 import { ConfirmationHours } from './ConfirmationHours';
 import { LateConfirmationSwitch } from './LateConfirmationSwitch';
-import { canConfirmBefore } from './paymentState';
+import { canConfirmBefore, isSlotReleased } from './paymentState';
 import { StepCard } from './StepCard';
 import { transferMethodIcons } from './transferAccount';
 import { TransferAddressField } from './TransferAddressField';
@@ -34,7 +33,7 @@ interface PaymentFormProps {
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
-/** The transfer's steps. After the hold has expired, it takes a receipt but shows no account to pay. */
+/** The transfer's steps. Once the slot is released, it takes a receipt but shows no account to pay. */
 export function PaymentForm({
   appointment,
   instructions,
@@ -73,7 +72,7 @@ export function PaymentForm({
   });
 
   const { payment, hold_expires_at: holdExpiresAt } = appointment;
-  const isExpired = isHoldExpired(appointment, now);
+  const isReleased = isSlotReleased(appointment, now);
   const account = instructions.accounts.find(
     candidate => candidate.method === method,
   );
@@ -99,7 +98,7 @@ export function PaymentForm({
         </>
       }
     >
-      {!isExpired && <BookingProgress status={appointment.status} />}
+      {!isReleased && <BookingProgress status={appointment.status} />}
       {payment?.reject_reason ? (
         <Notice
           tone="danger"
@@ -107,7 +106,7 @@ export function PaymentForm({
           message={t('rejected.message', { reason: payment.reject_reason })}
         />
       ) : null}
-      {isExpired && (
+      {isReleased && (
         <Notice
           tone="warning"
           icon="hourglass-outline"
@@ -115,14 +114,15 @@ export function PaymentForm({
           message={t('expired.message')}
         />
       )}
-      {!isExpired && !canConfirmBefore(instructions, appointment.starts_at) && (
-        <LateConfirmationSwitch
-          appointment={appointment}
-          instructions={instructions}
-          now={now}
-        />
-      )}
-      {!isExpired && holdExpiresAt ? (
+      {!isReleased &&
+        !canConfirmBefore(instructions, appointment.starts_at) && (
+          <LateConfirmationSwitch
+            appointment={appointment}
+            instructions={instructions}
+            now={now}
+          />
+        )}
+      {!isReleased && holdExpiresAt ? (
         <Notice
           tone="warning"
           icon="hourglass-outline"
@@ -134,7 +134,7 @@ export function PaymentForm({
 
       <StepCard
         stepNumber={1}
-        title={t(isExpired ? 'transfer.pastTitle' : 'transfer.title')}
+        title={t(isReleased ? 'transfer.pastTitle' : 'transfer.title')}
       >
         <ChoiceField
           control={control}
@@ -146,7 +146,7 @@ export function PaymentForm({
             icon: transferMethodIcons[value],
           }))}
         />
-        {!isExpired && account && (
+        {!isReleased && account && (
           <TransferDetails appointment={appointment} account={account} />
         )}
       </StepCard>

@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import type { IllustrationName } from '../../components/illustrations/Illustration';
 import { InfoRow } from '../../components/InfoRow';
+import { NotificationInvitation } from '../../components/NotificationInvitation';
 import { Screen } from '../../components/Screen';
 import { useServerNow } from '../../contexts/ApiContext';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -106,6 +107,7 @@ export function PaymentResultView({
           )}
         </Card>
       )}
+      {result === 'submitted' && <NotificationInvitation />}
     </Screen>
   );
 }

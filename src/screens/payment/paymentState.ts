@@ -1,4 +1,5 @@
 import type { Schemas } from '../../services/api/types';
+import { isHoldExpired } from '../../utils/appointment';
 import { toEpochMs } from '../../utils/time';
 
 export type PaymentResult =
@@ -8,6 +9,7 @@ export type PaymentResult =
 export function getPaymentResult({
   status,
   payment,
+  cancelled_by: cancelledBy,
 }: Schemas['Appointment']): PaymentResult | null {
   switch (status) {
     case 'pending_payment':
@@ -22,10 +24,18 @@ export function getPaymentResult({
       if (payment?.status === 'confirmed') {
         return 'refund';
       }
-      return status === 'expired' ? null : 'nothingDue';
+      return cancelledBy === 'patient' ? 'nothingDue' : null;
     default:
       return 'confirmed';
   }
+}
+
+/** Whether the time is no longer booked, so a receipt can only lead to a refund. */
+export function isSlotReleased(
+  appointment: Schemas['Appointment'],
+  now: number,
+): boolean {
+  return appointment.status === 'cancelled' || isHoldExpired(appointment, now);
 }
 
 /** Whether the team works again before a visit at `startsAt` begins. */
