@@ -20,7 +20,9 @@ interface Link {
   isWebSocket: boolean;
 }
 
-export async function startSocketProxy(server: DevServer): Promise<SocketProxy> {
+export async function startSocketProxy(
+  server: DevServer,
+): Promise<SocketProxy> {
   const { hostname, port } = new URL(server.url);
   const links = new Set<Link>();
   let areSocketsBlocked = false;
@@ -36,7 +38,11 @@ export async function startSocketProxy(server: DevServer): Promise<SocketProxy> 
   }
 
   const listener = createServer({ noDelay: true }, client => {
-    const upstream = connect({ host: hostname, port: Number(port), noDelay: true });
+    const upstream = connect({
+      host: hostname,
+      port: Number(port),
+      noDelay: true,
+    });
     const link = { client, upstream, isWebSocket: false };
     links.add(link);
     client.once('data', chunk => {
@@ -61,7 +67,10 @@ export async function startSocketProxy(server: DevServer): Promise<SocketProxy> 
         listWebSocketLinks().forEach(closeLink);
       }
     },
-    discardServerEvents: () => listWebSocketLinks().forEach(({ client, upstream }) => upstream.unpipe(client).resume()),
+    discardServerEvents: () =>
+      listWebSocketLinks().forEach(({ client, upstream }) =>
+        upstream.unpipe(client).resume(),
+      ),
     close() {
       listener.close();
       links.forEach(closeLink);

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../src/services/api/types';
-import { createSocketService, type SocketService } from '../../src/services/socket/socketService';
+import {
+  createSocketService,
+  type SocketService,
+} from '../../src/services/socket/socketService';
 import { createFakeConnectivity } from '../standIns/fakeConnectivity';
 import { createVisit, type TestVisit, type VisitOptions } from './appointments';
 import type { DevServer } from './devServer';
@@ -11,17 +14,31 @@ export interface TestThread extends TestVisit {
   threadId: string;
 }
 
-type MessageContent = string | Pick<Schemas['MessageSendRequest'], 'body' | 'attachment_path'>;
+type MessageContent =
+  string | Pick<Schemas['MessageSendRequest'], 'body' | 'attachment_path'>;
 
 /** Books a visit, unpaid by default, and opens the thread of its two users. */
-export async function createThread(server: DevServer, options: VisitOptions = {}): Promise<TestThread> {
-  const visit = await createVisit(server, { status: 'pending_payment', ...options });
-  const { thread } = await visit.patient.api.post('/threads', { body: { participant_id: visit.doctor.id } });
+export async function createThread(
+  server: DevServer,
+  options: VisitOptions = {},
+): Promise<TestThread> {
+  const visit = await createVisit(server, {
+    status: 'pending_payment',
+    ...options,
+  });
+  const { thread } = await visit.patient.api.post('/threads', {
+    body: { participant_id: visit.doctor.id },
+  });
   return { ...visit, threadId: thread.id };
 }
 
 /** Sends `contents` in order, as from another phone of `sender`. */
-export function sendMessages(server: DevServer, sender: TestUser, threadId: string, contents: MessageContent[]): Promise<void> {
+export function sendMessages(
+  server: DevServer,
+  sender: TestUser,
+  threadId: string,
+  contents: MessageContent[],
+): Promise<void> {
   return runWithSocket(server, sender, async socket => {
     for (const content of contents) {
       await socket.emit('message:send', {
@@ -33,20 +50,40 @@ export function sendMessages(server: DevServer, sender: TestUser, threadId: stri
   });
 }
 
-export function readThread(server: DevServer, reader: TestUser, threadId: string): Promise<void> {
+export function readThread(
+  server: DevServer,
+  reader: TestUser,
+  threadId: string,
+): Promise<void> {
   return runWithSocket(server, reader, async socket => {
-    await socket.emit('message:read', { thread_id: threadId, sequence_number: Number.MAX_SAFE_INTEGER });
+    await socket.emit('message:read', {
+      thread_id: threadId,
+      sequence_number: Number.MAX_SAFE_INTEGER,
+    });
   });
 }
 
 /** Returns the newest page of the thread as the server has it, oldest first. */
-export async function listStoredMessages(user: TestUser, threadId: string): Promise<Schemas['Message'][]> {
-  const { items } = await user.api.get('/threads/{id}/messages', { path: { id: threadId } });
+export async function listStoredMessages(
+  user: TestUser,
+  threadId: string,
+): Promise<Schemas['Message'][]> {
+  const { items } = await user.api.get('/threads/{id}/messages', {
+    path: { id: threadId },
+  });
   return items.reverse();
 }
 
-async function runWithSocket(server: DevServer, user: TestUser, work: (socket: SocketService) => Promise<void>): Promise<void> {
-  const socket = createSocketService({ url: server.url, token: user.token, connectivity: createFakeConnectivity(true) });
+async function runWithSocket(
+  server: DevServer,
+  user: TestUser,
+  work: (socket: SocketService) => Promise<void>,
+): Promise<void> {
+  const socket = createSocketService({
+    url: server.url,
+    token: user.token,
+    connectivity: createFakeConnectivity(true),
+  });
   const readiness = new Promise(resolve => socket.subscribeToStatus(resolve));
   const stop = socket.start();
   try {

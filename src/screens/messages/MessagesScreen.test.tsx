@@ -24,7 +24,11 @@ test('a thread shows its last message and unread count', async () => {
 
   await openMessages(doctor);
 
-  expect(await screen.findByRole('button', { name: /^Omar Fathy, 2 unread messages, One more thing/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {
+      name: /^Omar Fathy, 2 unread messages, One more thing/,
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('a new message moves its thread first and renders no other row again', async () => {
@@ -35,13 +39,18 @@ test('a new message moves its thread first and renders no other row again', asyn
     startsAt: '2027-03-08T18:00:00+02:00',
   });
   await openMessages(newer.doctor);
-  const getRenderIdentity = (): unknown => screen.getByRole('button', { name: /^Nour Adel, Start/ }).props.style;
+  const getRenderIdentity = (): unknown =>
+    screen.getByRole('button', { name: /^Nour Adel, Start/ }).props.style;
   await screen.findByRole('button', { name: /^Nour Adel, Start/ });
   const identity = getRenderIdentity();
 
-  await act(() => sendMessages(server, older.patient, older.threadId, ['Hello']));
+  await act(() =>
+    sendMessages(server, older.patient, older.threadId, ['Hello']),
+  );
   await screen.findByText('Hello');
 
-  expect(screen.getAllByRole('button', { name: /^(Omar Fathy|Nour Adel), / })[0]).toHaveAccessibleName(/^Omar Fathy/);
+  expect(
+    screen.getAllByRole('button', { name: /^(Omar Fathy|Nour Adel), / })[0],
+  ).toHaveAccessibleName(/^Omar Fathy/);
   expect(getRenderIdentity()).toBe(identity);
 });

@@ -1,13 +1,28 @@
-import { act, cleanup, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { addMinutes } from '../../../dev/testing/appointments';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
 import type { DevServer } from '../../../dev/testing/devServer';
 import { renderApp, type RenderOptions } from '../../../dev/testing/renderApp';
 import { SAMPLE_IMAGE } from '../../../dev/testing/sampleImage';
-import { startSocketProxy, type SocketProxy } from '../../../dev/testing/socketProxy';
+import {
+  startSocketProxy,
+  type SocketProxy,
+} from '../../../dev/testing/socketProxy';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { createThread, listStoredMessages, readThread, sendMessages } from '../../../dev/testing/threads';
+import {
+  createThread,
+  listStoredMessages,
+  readThread,
+  sendMessages,
+} from '../../../dev/testing/threads';
 
 const COMPOSER_LABEL = 'Write a message';
 
@@ -20,10 +35,15 @@ beforeEach(async () => {
 afterEach(() => proxy.close());
 
 /** Starts the app as a patient and opens their only thread. */
-async function openThread(options: RenderOptions, target: DevServer = server): Promise<FakeServices> {
+async function openThread(
+  options: RenderOptions,
+  target: DevServer = server,
+): Promise<FakeServices> {
   const services = await renderApp(target, options);
   await userEvent.press(await screen.findByText('Messages'));
-  await userEvent.press(await screen.findByRole('button', { name: /^Dr\. Mona Hassan, / }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Dr\. Mona Hassan, / }),
+  );
   await screen.findByText(/In an emergency, call 123/);
   return services;
 }
@@ -54,7 +74,9 @@ test('a sent message is stored trimmed and marked as sent', async () => {
   await sendMessage('  Before breakfast?\n');
 
   expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
-  expect(await listStoredMessages(doctor, threadId)).toMatchObject([{ body: 'Before breakfast?' }]);
+  expect(await listStoredMessages(doctor, threadId)).toMatchObject([
+    { body: 'Before breakfast?' },
+  ]);
 });
 
 test('a message is marked as read when the doctor reads it', async () => {
@@ -74,7 +96,11 @@ test('opening a thread reports its messages as read', async () => {
 
   await openThread({ user: patient });
 
-  await waitFor(async () => expect((await listStoredMessages(doctor, threadId))[0]?.read_at).toBeDefined());
+  await waitFor(async () =>
+    expect(
+      (await listStoredMessages(doctor, threadId))[0]?.read_at,
+    ).toBeDefined(),
+  );
 });
 
 test('an Arabic message with a drug name is laid out right to left in the English interface', async () => {
@@ -113,12 +139,19 @@ test('a keystroke renders no row again', async () => {
 
 test('a long thread loads its earlier messages on request', async () => {
   const { patient, doctor, threadId } = await createThread(server);
-  await sendMessages(server, doctor, threadId, Array.from({ length: 45 }, (_item, index) => `Line ${index}`));
+  await sendMessages(
+    server,
+    doctor,
+    threadId,
+    Array.from({ length: 45 }, (_item, index) => `Line ${index}`),
+  );
   await openThread({ user: patient });
 
   await userEvent.press(screen.getByText('Load earlier messages'));
 
-  await waitFor(() => expect(screen.queryByText('Load earlier messages')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Load earlier messages')).not.toBeOnTheScreen(),
+  );
 });
 
 test('2,000 emoji can be sent', async () => {
@@ -136,7 +169,9 @@ test('a message over the limit stays in the composer with the reason', async () 
 
   await typeMessage('م'.repeat(2001));
 
-  expect(screen.getByText('A message can have up to 2,000 characters.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('A message can have up to 2,000 characters.'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
@@ -148,7 +183,9 @@ test('offline, the composer is disabled and keeps its draft', async () => {
   await act(() => services.connectivity.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('Half a question');
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+    'Half a question',
+  );
 });
 
 test('a draft survives a restart', async () => {
@@ -172,7 +209,11 @@ test('a message queued while the socket is down is sent after a restart', async 
 
   await renderApp(server, { deviceStorage });
 
-  await waitFor(async () => expect(await listStoredMessages(doctor, threadId)).toMatchObject([{ body: 'Are you there?' }]));
+  await waitFor(async () =>
+    expect(await listStoredMessages(doctor, threadId)).toMatchObject([
+      { body: 'Are you there?' },
+    ]),
+  );
 });
 
 test('a message that the server refuses stays on screen with the reason', async () => {
@@ -180,11 +221,15 @@ test('a message that the server refuses stays on screen with the reason', async 
   proxy.setSocketsBlocked(true);
   await openThread({ user: patient }, proxy);
   await sendMessage('Are you there?');
-  await patient.api.post('/appointments/{id}/cancel', { path: { id: appointment.id } });
+  await patient.api.post('/appointments/{id}/cancel', {
+    path: { id: appointment.id },
+  });
 
   proxy.setSocketsBlocked(false);
 
-  expect(await screen.findByText('Messaging opens once there is a booking.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Messaging opens once there is a booking.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Are you there?')).toBeOnTheScreen();
 });
 
@@ -204,17 +249,25 @@ test('an image is uploaded and sent by its path', async () => {
 test('an image over 5 MB is refused and the text is kept', async () => {
   const { patient } = await createThread(server);
   const { images } = await openThread({ user: patient });
-  images.pickImage.mockResolvedValueOnce({ status: 'picked', image: { ...SAMPLE_IMAGE, byteCount: 6_000_000 } });
+  images.pickImage.mockResolvedValueOnce({
+    status: 'picked',
+    image: { ...SAMPLE_IMAGE, byteCount: 6_000_000 },
+  });
   await typeMessage('My readings');
 
   await attachImage();
 
   expect(await screen.findByText(/under 5 MB/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('My readings');
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+    'My readings',
+  );
 });
 
 test('a closed thread stays readable and offers to book again', async () => {
-  const { patient, doctor, threadId, appointment } = await createThread(server, { status: 'completed' });
+  const { patient, doctor, threadId, appointment } = await createThread(
+    server,
+    { status: 'completed' },
+  );
   await sendMessages(server, doctor, threadId, ['Get well soon']);
   await server.setClock(addMinutes(appointment.ends_at, 15 * 24 * 60));
 

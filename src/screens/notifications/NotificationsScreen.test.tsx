@@ -11,7 +11,9 @@ const server = setUpTestServer();
 async function openInbox(user: TestUser): Promise<void> {
   await renderApp(server, { user });
   await userEvent.press(await screen.findByText('Messages'));
-  await userEvent.press(await screen.findByRole('button', { name: /^Notifications/ }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Notifications/ }),
+  );
 }
 
 test('an empty inbox says what will appear in it', async () => {
@@ -27,7 +29,9 @@ test('the bell counts a new notification without a refresh', async () => {
 
   await act(() => createVisit(server, { patient, status: 'confirmed' }));
 
-  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
+  ).toBeOnTheScreen();
 });
 
 test('a tap on a message notification opens its thread', async () => {
@@ -46,14 +50,20 @@ test('a tap marks the notification as read', async () => {
 
   await userEvent.press(await screen.findByText('Payment confirmed'));
 
-  await waitFor(async () => expect((await patient.api.get('/notifications')).unread_count).toBe(0));
+  await waitFor(async () =>
+    expect((await patient.api.get('/notifications')).unread_count).toBe(0),
+  );
 });
 
 test('"Mark all as read" clears the unread marks', async () => {
   const { patient } = await createVisit(server, { status: 'confirmed' });
   await openInbox(patient);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Mark all as read' }),
+  );
 
-  expect(await screen.findByRole('button', { name: /^Payment confirmed/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Payment confirmed/ }),
+  ).toBeOnTheScreen();
 });

@@ -4,9 +4,16 @@ import { waitFor } from '@testing-library/react-native';
 import { addMinutes } from '../../../dev/testing/appointments';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { INITIAL_TIME } from '../../../dev/testing/devServer';
-import { startSocketProxy, type SocketProxy } from '../../../dev/testing/socketProxy';
+import {
+  startSocketProxy,
+  type SocketProxy,
+} from '../../../dev/testing/socketProxy';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { createThread, listStoredMessages, sendMessages } from '../../../dev/testing/threads';
+import {
+  createThread,
+  listStoredMessages,
+  sendMessages,
+} from '../../../dev/testing/threads';
 import type { TestUser } from '../../../dev/testing/users';
 import { createServerConnection } from '../api/connection';
 import { createActiveSession } from '../session/activeSession';
@@ -41,25 +48,49 @@ async function startPhone(user: TestUser, threadId: string): Promise<Phone> {
   const session = createActiveSession({
     services,
     connection: createServerConnection(services),
-    storedSession: { token: user.token, encryptionKey: generateEncryptionKey(), user: await user.api.get('/me') },
+    storedSession: {
+      token: user.token,
+      encryptionKey: generateEncryptionKey(),
+      user: await user.api.get('/me'),
+    },
     onUnauthorized: jest.fn(),
   });
   const { queryClient, socket } = session;
   const chat = createChatService(services, session);
-  const observer = new QueryObserver(queryClient, getHistoryQueryOptions(session.api, threadId));
-  stopFunctions.push(observer.subscribe(jest.fn()), chat.start(), socket.start(), session.close, proxy.close);
-  await waitFor(() => expect(socket.isReady() && getCachedHistory(queryClient, threadId)).toBeTruthy());
+  const observer = new QueryObserver(
+    queryClient,
+    getHistoryQueryOptions(session.api, threadId),
+  );
+  stopFunctions.push(
+    observer.subscribe(jest.fn()),
+    chat.start(),
+    socket.start(),
+    session.close,
+    proxy.close,
+  );
+  await waitFor(() =>
+    expect(
+      socket.isReady() && getCachedHistory(queryClient, threadId),
+    ).toBeTruthy(),
+  );
 
   return {
     proxy,
     queue: chat.queue,
-    send: bodies => bodies.forEach(body => chat.queue.enqueue(threadId, { body })),
-    listBodies: () => (getCachedHistory(queryClient, threadId)?.messages ?? []).map(message => message.body).reverse(),
+    send: bodies =>
+      bodies.forEach(body => chat.queue.enqueue(threadId, { body })),
+    listBodies: () =>
+      (getCachedHistory(queryClient, threadId)?.messages ?? [])
+        .map(message => message.body)
+        .reverse(),
   };
 }
 
 function buildBodies(prefix: string, count: number): string[] {
-  return Array.from({ length: count }, (_item, index) => `${prefix} ${index + 1}`);
+  return Array.from(
+    { length: count },
+    (_item, index) => `${prefix} ${index + 1}`,
+  );
 }
 
 test('1,000 messages in both directions arrive once and in one order, through cuts and a restart', async () => {
@@ -80,18 +111,34 @@ test('1,000 messages in both directions arrive once and in one order, through cu
   for (const [index, injectFault] of faults.entries()) {
     patientPhone.send(patientBodies.slice(index * 100, (index + 1) * 100));
     doctorPhone.send(doctorBodies.slice(index * 100, (index + 1) * 100));
-    await waitFor(() => expect(patientPhone.listBodies().length).toBeGreaterThan(index * 200 + 20), DELIVERY_TIMEOUT);
+    await waitFor(
+      () =>
+        expect(patientPhone.listBodies().length).toBeGreaterThan(
+          index * 200 + 20,
+        ),
+      DELIVERY_TIMEOUT,
+    );
     await injectFault();
   }
   await waitFor(() => {
-    expect([patientPhone.queue.messages.getValue().length, doctorPhone.queue.messages.getValue().length]).toEqual([0, 0]);
-    expect([patientPhone.listBodies().length, doctorPhone.listBodies().length]).toEqual([1000, 1000]);
+    expect([
+      patientPhone.queue.messages.getValue().length,
+      doctorPhone.queue.messages.getValue().length,
+    ]).toEqual([0, 0]);
+    expect([
+      patientPhone.listBodies().length,
+      doctorPhone.listBodies().length,
+    ]).toEqual([1000, 1000]);
   }, DELIVERY_TIMEOUT);
 
   const bodies = patientPhone.listBodies();
   expect(doctorPhone.listBodies()).toEqual(bodies);
-  expect(bodies.filter(body => body.startsWith('patient'))).toEqual(patientBodies);
-  expect(bodies.filter(body => body.startsWith('doctor'))).toEqual(doctorBodies);
+  expect(bodies.filter(body => body.startsWith('patient'))).toEqual(
+    patientBodies,
+  );
+  expect(bodies.filter(body => body.startsWith('doctor'))).toEqual(
+    doctorBodies,
+  );
 }, 300_000);
 
 test('a message whose acknowledgement is lost is stored and shown once', async () => {
@@ -99,7 +146,9 @@ test('a message whose acknowledgement is lost is stored and shown once', async (
   const phone = await startPhone(patient, threadId);
   phone.proxy.discardServerEvents();
   phone.send(['A']);
-  await waitFor(async () => expect(await listStoredMessages(doctor, threadId)).toHaveLength(1));
+  await waitFor(async () =>
+    expect(await listStoredMessages(doctor, threadId)).toHaveLength(1),
+  );
 
   phone.proxy.cutSockets();
 
@@ -118,7 +167,18 @@ test('a phone that was away catches up on what arrived meanwhile and while it re
   phone.proxy.setSocketsBlocked(false);
   await sendMessages(server, doctor, threadId, ['8']);
 
-  await waitFor(() => expect(phone.listBodies()).toEqual(['1', '2', '3', '4', '5', '6', '7', '8']));
+  await waitFor(() =>
+    expect(phone.listBodies()).toEqual([
+      '1',
+      '2',
+      '3',
+      '4',
+      '5',
+      '6',
+      '7',
+      '8',
+    ]),
+  );
 });
 
 test('queued messages and their reply have one order on both phones when the device clock is 5 minutes fast', async () => {
@@ -135,6 +195,10 @@ test('queued messages and their reply have one order on both phones when the dev
 
   doctorPhone.send(['D']);
 
-  await waitFor(() => expect(patientPhone.listBodies()).toEqual(['A', 'B', 'C', 'D']));
-  await waitFor(() => expect(doctorPhone.listBodies()).toEqual(['A', 'B', 'C', 'D']));
+  await waitFor(() =>
+    expect(patientPhone.listBodies()).toEqual(['A', 'B', 'C', 'D']),
+  );
+  await waitFor(() =>
+    expect(doctorPhone.listBodies()).toEqual(['A', 'B', 'C', 'D']),
+  );
 });

@@ -18,19 +18,35 @@ interface Harness {
   stop: () => void;
 }
 
-function startQueue({ isSocketReady = true, items = new Map<string, string>() } = {}): Harness {
+function startQueue({
+  isSocketReady = true,
+  items = new Map<string, string>(),
+} = {}): Harness {
   const isReady = createObservable(isSocketReady);
-  const emit: Harness['emit'] = jest.fn((_event, _payload) => Promise.resolve({}));
+  const emit: Harness['emit'] = jest.fn((_event, _payload) =>
+    Promise.resolve({}),
+  );
   const uploadImage = jest.fn(() => Promise.resolve('uploads/image'));
   const queue = createMessageQueue({
-    socket: { isReady: isReady.getValue, subscribeToStatus: isReady.subscribe, on: jest.fn(), emit: emit as SocketService['emit'] },
+    socket: {
+      isReady: isReady.getValue,
+      subscribeToStatus: isReady.subscribe,
+      on: jest.fn(),
+      emit: emit as SocketService['emit'],
+    },
     storage: createUserStorage(createFakeStorage(items), encryptionKey),
     uploadImage,
     onSent: jest.fn(),
     onRefused: jest.fn(),
     onStorageError: jest.fn(),
   });
-  return { queue, emit, uploadImage, setSocketReady: isReady.setValue, stop: queue.start() };
+  return {
+    queue,
+    emit,
+    uploadImage,
+    setSocketReady: isReady.setValue,
+    stop: queue.start(),
+  };
 }
 
 function buildError(code: ApiErrorCode): ApiError {
@@ -72,10 +88,14 @@ test('sends the messages of an earlier launch before new ones', async () => {
 
 test('stores no message as plaintext', async () => {
   const items = new Map<string, string>();
-  startQueue({ isSocketReady: false, items }).queue.enqueue(THREAD_ID, { body: 'chest pain' });
+  startQueue({ isSocketReady: false, items }).queue.enqueue(THREAD_ID, {
+    body: 'chest pain',
+  });
   await jest.runAllTimersAsync();
 
-  expect([...items.values()]).toEqual([expect.not.stringContaining('chest pain')]);
+  expect([...items.values()]).toEqual([
+    expect.not.stringContaining('chest pain'),
+  ]);
 });
 
 test('sends the same client_message_id again after a lost acknowledgement', async () => {
@@ -106,7 +126,9 @@ test('keeps a refused message with its code and sends the next one', async () =>
   ['A', 'B'].forEach(body => queue.enqueue(THREAD_ID, { body }));
   await jest.runAllTimersAsync();
 
-  expect(queue.messages.getValue()).toMatchObject([{ body: 'A', refusalCode: 'thread_closed' }]);
+  expect(queue.messages.getValue()).toMatchObject([
+    { body: 'A', refusalCode: 'thread_closed' },
+  ]);
 });
 
 test('uploads an image once when its send is retried', async () => {
@@ -117,7 +139,10 @@ test('uploads an image once when its send is retried', async () => {
   await jest.runAllTimersAsync();
 
   expect(uploadImage).toHaveBeenCalledTimes(1);
-  expect(emit).toHaveBeenLastCalledWith('message:send', expect.objectContaining({ attachment_path: 'uploads/image' }));
+  expect(emit).toHaveBeenLastCalledWith(
+    'message:send',
+    expect.objectContaining({ attachment_path: 'uploads/image' }),
+  );
 });
 
 test('refuses a message whose local image is gone', async () => {
@@ -127,7 +152,9 @@ test('refuses a message whose local image is gone', async () => {
   queue.enqueue(THREAD_ID, { body: 'A', imageUri: 'file:///image.jpg' });
   await jest.runAllTimersAsync();
 
-  expect(queue.messages.getValue()).toMatchObject([{ body: 'A', refusalCode: 'invalid_image' }]);
+  expect(queue.messages.getValue()).toMatchObject([
+    { body: 'A', refusalCode: 'invalid_image' },
+  ]);
 });
 
 test('sends nothing after it is stopped', async () => {

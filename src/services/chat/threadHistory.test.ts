@@ -23,8 +23,15 @@ function buildMessages(...sequenceNumbers: number[]): Schemas['Message'][] {
 }
 
 function buildPage(...sequenceNumbers: number[]): Schemas['MessageList'] {
-  const thread = { last_sequence_number: Math.max(0, ...sequenceNumbers), other_read_sequence_number: 0 };
-  return { items: buildMessages(...sequenceNumbers), next_cursor: null, thread: thread as Schemas['Thread'] };
+  const thread = {
+    last_sequence_number: Math.max(0, ...sequenceNumbers),
+    other_read_sequence_number: 0,
+  };
+  return {
+    items: buildMessages(...sequenceNumbers),
+    next_cursor: null,
+    thread: thread as Schemas['Thread'],
+  };
 }
 
 function listSequenceNumbers(history: ThreadHistory): number[] {
@@ -32,14 +39,20 @@ function listSequenceNumbers(history: ThreadHistory): number[] {
 }
 
 test('a message after a gap leaves the catch-up position at the gap', () => {
-  const history = addMessages(createHistory(buildPage(5, 4, 3, 2, 1)), buildMessages(8));
+  const history = addMessages(
+    createHistory(buildPage(5, 4, 3, 2, 1)),
+    buildMessages(8),
+  );
 
   expect(history.syncedSequenceNumber).toBe(5);
   expect(hasMissingMessages(history)).toBe(true);
 });
 
 test('a catch-up page that repeats a live message yields each message once, in order', () => {
-  const live = addMessages(createHistory(buildPage(5, 4, 3, 2, 1)), buildMessages(8));
+  const live = addMessages(
+    createHistory(buildPage(5, 4, 3, 2, 1)),
+    buildMessages(8),
+  );
 
   const history = addPage(live, buildPage(6, 7, 8));
 
@@ -56,11 +69,16 @@ test('a repeated message leaves the history unchanged', () => {
 test('a late page does not move the read position back', () => {
   const history = advanceOtherReadPosition(createHistory(buildPage(2, 1)), 2);
 
-  expect(addPage(history, buildPage(2, 1)).thread.other_read_sequence_number).toBe(2);
+  expect(
+    addPage(history, buildPage(2, 1)).thread.other_read_sequence_number,
+  ).toBe(2);
 });
 
 test('trimmed messages count as older messages', () => {
-  const history = keepNewestMessages(createHistory(buildPage(5, 4, 3, 2, 1)), 2);
+  const history = keepNewestMessages(
+    createHistory(buildPage(5, 4, 3, 2, 1)),
+    2,
+  );
 
   expect(countOlderMessages(history)).toBe(3);
 });

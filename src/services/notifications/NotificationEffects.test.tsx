@@ -1,4 +1,11 @@
-import { act, cleanup, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { createVisit } from '../../../dev/testing/appointments';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
@@ -17,18 +24,31 @@ async function openSettings(options: RenderOptions): Promise<FakeServices> {
 }
 
 async function setNotificationSwitch(value: boolean): Promise<void> {
-  await fireEvent(await screen.findByRole('switch', { name: 'Notifications', disabled: false }), 'valueChange', value);
+  await fireEvent(
+    await screen.findByRole('switch', {
+      name: 'Notifications',
+      disabled: false,
+    }),
+    'valueChange',
+    value,
+  );
 }
 
 async function startOptedIn(options: RenderOptions): Promise<FakeServices> {
   const services = await openSettings(options);
   await setNotificationSwitch(true);
-  await screen.findByRole('switch', { name: 'Notifications', checked: true, disabled: false });
+  await screen.findByRole('switch', {
+    name: 'Notifications',
+    checked: true,
+    disabled: false,
+  });
   return services;
 }
 
 function listDisplayedTitles({ localNotifications }: FakeServices): string[] {
-  return localNotifications.getDisplayed().map(notification => notification.title);
+  return localNotifications
+    .getDisplayed()
+    .map(notification => notification.title);
 }
 
 function listReminderBodies({ localNotifications }: FakeServices): string[] {
@@ -40,7 +60,9 @@ describe('display', () => {
     const patient = await createPatient(server);
     const services = await startOptedIn({ user: patient });
     await act(() => createVisit(server, { patient }));
-    await waitFor(() => expect(listDisplayedTitles(services)).toEqual(['Payment confirmed']));
+    await waitFor(() =>
+      expect(listDisplayedTitles(services)).toEqual(['Payment confirmed']),
+    );
 
     await services.backgroundFetch.runTask();
 
@@ -55,7 +77,9 @@ describe('display', () => {
 
     const services = await renderApp(server, { deviceStorage });
 
-    await waitFor(() => expect(listDisplayedTitles(services)).toEqual(['Payment confirmed']));
+    await waitFor(() =>
+      expect(listDisplayedTitles(services)).toEqual(['Payment confirmed']),
+    );
   });
 
   test('the background task displays a message notification without its text', async () => {
@@ -83,7 +107,9 @@ describe('display', () => {
   test('the background task keeps the session while the phone is locked', async () => {
     const services = await startOptedIn({ user: await createPatient(server) });
     await cleanup();
-    services.secureStorage.getItem.mockRejectedValueOnce(new Error('device is locked'));
+    services.secureStorage.getItem.mockRejectedValueOnce(
+      new Error('device is locked'),
+    );
 
     await runBackgroundSync(services);
 
@@ -109,7 +135,9 @@ describe('display', () => {
     await renderApp(server, {
       deviceStorage: closedApp.deviceStorage,
       configureServices: ({ localNotifications }) =>
-        closedApp.localNotifications.getDisplayed().forEach(localNotifications.pressNotification),
+        closedApp.localNotifications
+          .getDisplayed()
+          .forEach(localNotifications.pressNotification),
     });
 
     expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
@@ -118,7 +146,9 @@ describe('display', () => {
 
 describe('opt-in', () => {
   test('a blocked permission is explained, with a link to the system settings', async () => {
-    const { permissions } = await openSettings({ user: await createPatient(server) });
+    const { permissions } = await openSettings({
+      user: await createPatient(server),
+    });
     permissions.setStatus('notifications', 'blocked');
     await setNotificationSwitch(true);
 
@@ -134,7 +164,9 @@ describe('opt-in', () => {
 
     await userEvent.press(await screen.findByText('Not now'));
 
-    await waitFor(() => expect(screen.queryByText('Never miss a visit')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText('Never miss a visit')).not.toBeOnTheScreen(),
+    );
     expect(permissions.requestPermission).not.toHaveBeenCalled();
   });
 });
@@ -144,10 +176,21 @@ describe('reminders', () => {
     const { patient, appointment } = await createVisit(server);
     const path = { id: appointment.id };
     const services = await startOptedIn({ user: patient });
-    await waitFor(() => expect(listReminderBodies(services)).toEqual(Array(3).fill(expect.stringMatching(/5:00\sPM/))));
+    await waitFor(() =>
+      expect(listReminderBodies(services)).toEqual(
+        Array(3).fill(expect.stringMatching(/5:00\sPM/)),
+      ),
+    );
 
-    await patient.api.post('/appointments/{id}/reschedule', { path, body: { starts_at: '2027-03-09T19:30:00+02:00' } });
-    await waitFor(() => expect(listReminderBodies(services)).toEqual(Array(3).fill(expect.stringMatching(/7:30\sPM/))));
+    await patient.api.post('/appointments/{id}/reschedule', {
+      path,
+      body: { starts_at: '2027-03-09T19:30:00+02:00' },
+    });
+    await waitFor(() =>
+      expect(listReminderBodies(services)).toEqual(
+        Array(3).fill(expect.stringMatching(/7:30\sPM/)),
+      ),
+    );
 
     await patient.api.post('/appointments/{id}/cancel', { path });
     await waitFor(() => expect(listReminderBodies(services)).toEqual([]));

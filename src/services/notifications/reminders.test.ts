@@ -3,7 +3,9 @@ import { deriveReminders } from './reminders';
 
 const NOW = Date.parse('2027-03-07T09:00:00+02:00');
 
-function buildAppointment(changes: Partial<Schemas['Appointment']> = {}): Schemas['Appointment'] {
+function buildAppointment(
+  changes: Partial<Schemas['Appointment']> = {},
+): Schemas['Appointment'] {
   return {
     id: 'visit',
     status: 'confirmed',
@@ -14,7 +16,10 @@ function buildAppointment(changes: Partial<Schemas['Appointment']> = {}): Schema
   } as Schemas['Appointment'];
 }
 
-const hold = buildAppointment({ status: 'pending_payment', hold_expires_at: '2027-03-08T09:00:00+02:00' });
+const hold = buildAppointment({
+  status: 'pending_payment',
+  hold_expires_at: '2027-03-08T09:00:00+02:00',
+});
 
 test('a confirmed visit has reminders 24 hours before, 1 hour before and when Join opens', () => {
   expect(deriveReminders([buildAppointment()], 'patient', NOW)).toMatchObject([
@@ -35,17 +40,27 @@ test('a doctor has no reminder for an unpaid hold', () => {
 });
 
 test('a visit that the doctor cannot attend has no reminder', () => {
-  expect(deriveReminders([buildAppointment({ is_doctor_absent: true })], 'patient', NOW)).toEqual([]);
+  expect(
+    deriveReminders(
+      [buildAppointment({ is_doctor_absent: true })],
+      'patient',
+      NOW,
+    ),
+  ).toEqual([]);
 });
 
 test('past reminders are left out', () => {
   const now = Date.parse('2027-03-08T16:00:00+02:00');
 
-  expect(deriveReminders([buildAppointment()], 'patient', now)).toMatchObject([{ kind: 'join_opens' }]);
+  expect(deriveReminders([buildAppointment()], 'patient', now)).toMatchObject([
+    { kind: 'join_opens' },
+  ]);
 });
 
 test('the count stays under the 50 triggers that Android allows', () => {
-  const appointments = Array.from({ length: 30 }, (_item, index) => buildAppointment({ id: `visit-${index}` }));
+  const appointments = Array.from({ length: 30 }, (_item, index) =>
+    buildAppointment({ id: `visit-${index}` }),
+  );
 
   expect(deriveReminders(appointments, 'doctor', NOW).length).toBeLessThan(50);
 });
