@@ -3,10 +3,11 @@ package main
 import (
 	"context"
 
+	"tammeni.app/server/dev/seed"
 	"tammeni.app/server/internal/clock/clocktest"
 	"tammeni.app/server/internal/server"
 )
 
-func loadSampleData(context.Context, *server.Services, *clocktest.Clock) error {
-	return nil
+func loadSampleData(ctx context.Context, services *server.Services, devClock *clocktest.Clock) error {
+	return seed.Run(ctx, services, devClock)
 }
