@@ -1,9 +1,16 @@
 package server
 
-type callServices struct{}
+import "tammeni.app/server/internal/call"
 
-type callHandlers struct{}
+type callServices struct {
+	Calls *call.Service
+}
+
+type callHandlers struct {
+	*call.Handler
+}
 
 func (s *Services) wireCall() callHandlers {
-	return callHandlers{}
+	s.Calls = call.NewService(s.DB, s.Hub, s.Bookings, s.Config.TURN)
+	return callHandlers{call.NewHandler(s.Calls)}
 }
