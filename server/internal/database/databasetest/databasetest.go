@@ -65,12 +65,12 @@ func CreateEmpty(t testing.TB) string {
 	return databaseURL
 }
 
-// GetName returns the name of the database at databaseURL, quoted as an SQL identifier.
+// GetName returns the name of the database at databaseURL.
 func GetName(t testing.TB, databaseURL string) string {
 	t.Helper()
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
 	require.NoError(t, err)
-	return pgx.Identifier{connectionConfig.Database}.Sanitize()
+	return connectionConfig.Database
 }
 
 // ExecOnServer runs statement on the maintenance database, as the user of DATABASE_URL.
