@@ -85,15 +85,15 @@ export function StageCard({
   const { icon, tone, deadline } = stageStyles[stage];
   const deadlineAt = deadline && appointment[deadline];
 
-  // Typed as a plain string, because only some of the stages' texts have a `_female` variant.
-  const context: string = appointment.doctor.sex;
-  const options = {
-    context,
+  const values = {
+    context: appointment.doctor.sex,
     doctor: formatDoctorName(appointment.doctor),
     fee: formatMoney(appointment.fee_egp),
     deadline: deadlineAt ? formatInlineDateTime(deadlineAt, now) : '',
     reason: appointment.payment?.reject_reason ?? '',
   };
+  // The key types accept `context` only where every key has a `_female` variant; i18next falls back.
+  const options: Omit<typeof values, 'context'> = values;
 
   return (
     <Card>
