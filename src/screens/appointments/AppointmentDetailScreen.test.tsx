@@ -66,8 +66,14 @@ test('Join window', async () => {
 test('Reassignment accepted', async () => {
   const visit = await createVisit(server);
   const { localNotifications } = await openDetail(visit);
+  await pressButton('Turn on');
+  await waitFor(() => expect(screen.queryByText('Turn on')).toBeNull());
   const newDoctor = await proposeDoctor(server, visit);
-  await waitFor(() => expect(localNotifications.PUSHCHECK).toBeDefined());
+  await waitFor(() =>
+    expect(localNotifications.getDisplayed()).toMatchObject([
+      { title: 'We suggest another doctor' },
+    ]),
+  );
 
   await pressButton('Accept');
 

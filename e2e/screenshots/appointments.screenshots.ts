@@ -1,0 +1,274 @@
+import type { Page } from '@playwright/test';
+import {
+  proposeDoctor,
+  rejectProof,
+  reportAbsence,
+  sendRefund,
+} from '../../dev/testing/appointmentChanges';
+import {
+  addMinutes,
+  createVisit,
+  DEFAULT_START,
+  signOutcome,
+  submitProof,
+} from '../../dev/testing/appointments';
+import {
+  createDoctor,
+  createPatient,
+  type TestUser,
+} from '../../dev/testing/users';
+import {
+  clickButton,
+  findControl,
+  setOnline,
+  waitForText,
+} from '../support/controls';
+import { failRequests, stallRequests } from '../support/routes';
+import { defineScenario, type ScenarioContext } from '../support/scenarios';
+
+const APPOINTMENT_LIST = /\/appointments\?/;
+const REASONS = {
+  en: 'Headaches and high readings for two weeks.',
+  ar: 'صداع وقياسات ضغط عالية منذ أسبوعين.',
+};
+
+async function openList(
+  { openApp, i18n: { t } }: ScenarioContext,
+  user: TestUser,
+  preparePage?: (page: Page) => Promise<void>,
+): Promise<Page> {
+  const page = await openApp({ user, preparePage });
+  await findControl(page, 'tab', t('navigation:tabs.Appointments')).click();
+  return page;
+}
+
+async function openDetail(
+  context: ScenarioContext,
+  user: TestUser,
+  scope: 'upcoming' | 'past' = 'upcoming',
+): Promise<Page> {
+  const { t } = context.i18n;
+  const page = await openList(context, user);
+  await findControl(page, 'tab', t(`appointments:list.${scope}`)).click();
+  await clickButton(page, t('actions.details'));
+  await waitForText(page, t('appointments:labels.reference'));
+  return page;
+}
+
+defineScenario('list', async context => {
+  const {
+    server,
+    capture,
+    i18n: { t },
+  } = context;
+  const { patient, doctor } = await createVisit(server, {
+    startsAt: '2027-03-07T17:00:00+02:00',
+  });
+  await createVisit(server, { patient, doctor, status: 'cancelled' });
+  const karim = await createDoctor(server, {
+    credentials: {
+      full_name_ar: 'كريم عادل',
+      full_name_en: 'Karim Adel',
+      sex: 'male',
+      specialty_id: 4,
+      fee_egp: 300,
+    },
+  });
+  await createVisit(server, {
+    patient,
+    doctor: karim,
+    status: 'pending_payment',
+    startsAt: '2027-03-10T19:00:00+02:00',
+  });
+  await server.setClock('2027-03-07T16:52:00+02:00');
+
+  const page = await openList(context, patient);
+  await waitForText(page, t('appointments:actions.join'));
+  await capture(page, 'list');
+
+  await findControl(page, 'tab', t('appointments:list.past')).click();
+  await setOnline(page, false);
+  await waitForText(page, t('offline.banner'));
+  await capture(page, 'list-past-offline');
+});
+
+defineScenario('list without data', async context => {
+  const {
+    server,
+    capture,
+    i18n: { t },
+  } = context;
+  const patient = await createPatient(server);
+  const loading = await openList(context, patient, page =>
+    stallRequests(page, APPOINTMENT_LIST),
+  );
+  await capture(loading, 'list-loading');
+  await loading.close();
+
+  const failed = await openList(context, patient, page =>
+    failRequests(page, APPOINTMENT_LIST),
+  );
+  await waitForText(failed, t('loadFailed'));
+  await capture(failed, 'list-error');
+
+  await failed.unroute(APPOINTMENT_LIST);
+  await clickButton(failed, t('actions.retry'));
+  await waitForText(failed, t('appointments:empty.none.title'));
+  await capture(failed, 'list-empty');
+});
+
+defineScenario('before payment is confirmed', async context => {
+  const {
+    server,
+    locale,
+    capture,
+    i18n: { t },
+  } = context;
+  const visit = await createVisit(server, {
+    status: 'pending_payment',
+    reason: REASONS[locale],
+  });
+  const page = await openDetail(context, visit.patient);
+  await capture(page, 'detail-payment-due');
+
+  await rejectProof(
+    server,
+    visit,
+    locale === 'ar' ? 'المبلغ في الإيصال ٤٠٠ جنيه.' : undefined,
+  );
+  await waitForText(page, t('appointments:stages.paymentRejected.title'));
+  await capture(page, 'detail-payment-rejected');
+
+  await submitProof(visit);
+  await waitForText(page, t('appointments:stages.inReview.title'));
+  await capture(page, 'detail-in-review');
+
+  await server.setClock(addMinutes(DEFAULT_START, 31));
+  await waitForText(page, t('appointments:detail.receiptInReview'));
+  await capture(page, 'detail-cancelled-unreviewed');
+});
+
+defineScenario('visit', async context => {
+  const {
+    server,
+    locale,
+    capture,
+    i18n: { t },
+  } = context;
+  const visit = await createVisit(server, { reason: REASONS[locale] });
+  const path = { id: visit.appointment.id };
+  await server.setClock(addMinutes(DEFAULT_START, -20));
+  const page = await openDetail(context, visit.patient);
+  await capture(page, 'detail-confirmed');
+
+  await clickButton(page, t('appointments:menu.cancel'));
+  await waitForText(page, t('appointments:changeBlocked.title'));
+  await capture(page, 'sheet-change-blocked');
+  await clickButton(page, t('appointments:changeBlocked.dismiss'));
+
+  await server.setClock(DEFAULT_START);
+  await visit.doctor.api.post('/appointments/{id}/join', { path });
+  await visit.patient.api.post('/appointments/{id}/join', { path });
+  await page
+    .getByText(t('appointments:labels.when'))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, -1000);
+  await waitForText(page, t('appointmentStatus.in_progress'));
+  await capture(page, 'detail-in-progress');
+
+  await visit.doctor.api.post('/appointments/{id}/complete', { path });
+  await waitForText(page, t('appointments:stages.awaitingOutcome.title'));
+  await capture(page, 'detail-completed');
+
+  await signOutcome(visit);
+  await waitForText(page, t('appointments:stages.outcomeReady.title'));
+  await capture(page, 'detail-outcome-ready');
+});
+
+for (const status of ['no_show', 'expired'] as const) {
+  defineScenario(status, async context => {
+    const { patient } = await createVisit(context.server, {
+      status,
+      reason: REASONS[context.locale],
+    });
+    await context.capture(
+      await openDetail(context, patient, 'past'),
+      `detail-${status}`,
+    );
+  });
+}
+
+defineScenario('doctor absence', async context => {
+  const {
+    server,
+    locale,
+    capture,
+    i18n: { t },
+  } = context;
+  const visit = await createVisit(server, { reason: REASONS[locale] });
+  await reportAbsence(visit);
+  const page = await openDetail(context, visit.patient);
+  await capture(page, 'detail-doctor-absent');
+
+  await proposeDoctor(server, visit);
+  await waitForText(page, t('appointments:proposal.title'));
+  await capture(page, 'detail-proposal');
+
+  await clickButton(page, t('appointments:proposal.accept'));
+  await waitForText(page, t('appointments:stages.confirmed.title'));
+  await capture(page, 'detail-proposal-accepted');
+});
+
+defineScenario('reschedule', async context => {
+  const {
+    server,
+    capture,
+    i18n: { t },
+  } = context;
+  const { patient, doctor } = await createVisit(server);
+  const page = await openDetail(context, patient);
+  await clickButton(page, t('appointments:menu.reschedule'));
+  await waitForText(page, t('doctors:slots.title'));
+  await capture(page, 'reschedule');
+
+  await findControl(page, 'radio', /3:00|٣:٠٠/).click();
+  await capture(page, 'reschedule-selected');
+
+  await createVisit(server, {
+    doctor,
+    status: 'pending_payment',
+    startsAt: '2027-03-07T15:00:00+02:00',
+  });
+  await clickButton(page, t('appointments:reschedule.confirm', { time: '' }));
+  await waitForText(page, t('errors:codes.slot_taken'));
+  await capture(page, 'reschedule-taken');
+});
+
+defineScenario('cancel and refund', async context => {
+  const {
+    server,
+    locale,
+    capture,
+    i18n: { t },
+  } = context;
+  const visit = await createVisit(server, { reason: REASONS[locale] });
+  const page = await openDetail(context, visit.patient);
+  await clickButton(page, t('appointments:menu.cancel'));
+  await waitForText(page, t('appointments:cancel.title'));
+  await capture(page, 'sheet-cancel');
+
+  await clickButton(page, t('appointments:cancel.confirm'));
+  await waitForText(page, t('appointments:refund.addDestination'));
+  await capture(page, 'refund-due');
+
+  await clickButton(page, t('appointments:refund.addDestination'));
+  await page.getByLabel(t('payment:ownAddress.instapay')).fill('omar@instapay');
+  await capture(page, 'refund-destination');
+
+  await clickButton(page, t('actions.save'));
+  await waitForText(page, t('appointments:refund.waiting'));
+  await sendRefund(server, visit);
+  await waitForText(page, t('appointments:refund.title.sent'));
+  await capture(page, 'refund-sent');
+});

@@ -1,0 +1,64 @@
+import { createVisit } from '../../dev/testing/appointments';
+import { createDoctor, createPatient } from '../../dev/testing/users';
+import { clickButton, setOnline, waitForText } from '../support/controls';
+import { stallRequests } from '../support/routes';
+import { defineScenario } from '../support/scenarios';
+
+const FIRST_SLOT = /2:00|٢:٠٠/;
+const REASONS = {
+  en: 'Headaches and high readings for two weeks.',
+  ar: 'صداع وقياسات ضغط عالية منذ أسبوعين.',
+};
+
+defineScenario(
+  'confirm',
+  async ({ server, openApp, locale, i18n: { t }, capture }) => {
+    const doctor = await createDoctor(server);
+    await server.setClock('2027-03-07T20:00:00+02:00');
+    const page = await openApp({ user: await createPatient(server) });
+    await clickButton(page, FIRST_SLOT);
+    await waitForText(page, t('booking:confirm'));
+    await capture(page, 'confirm');
+
+    await page.getByLabel(t('booking:reason.label')).fill(REASONS[locale]);
+    await createVisit(server, {
+      doctor,
+      status: 'pending_payment',
+      startsAt: '2027-03-08T14:00:00+02:00',
+    });
+    await clickButton(page, t('booking:confirm'));
+    await waitForText(page, t('errors:codes.slot_taken'));
+    await capture(page, 'slot-taken');
+
+    await clickButton(page, t('booking:chooseAnotherTime'));
+    await waitForText(page, t('booking:freeTimes'));
+    await capture(page, 'slot-taken-picker');
+
+    await clickButton(page, /6:00|٦:٠٠/);
+    await setOnline(page, false);
+    await waitForText(page, t('booking:offline'));
+    await capture(page, 'offline');
+    await setOnline(page, true);
+
+    await clickButton(page, t('actions.back'));
+    await waitForText(page, t('discard.title'));
+    await capture(page, 'discard');
+    await clickButton(page, t('discard.cancel'));
+
+    await stallRequests(page, /\/appointments$/);
+    await clickButton(page, t('booking:confirm'));
+    await capture(page, 'submitting');
+  },
+);
+
+defineScenario(
+  'confirm at the weekend',
+  async ({ server, openApp, i18n: { t }, capture }) => {
+    await createDoctor(server);
+    const page = await openApp({ user: await createPatient(server) });
+    await clickButton(page, FIRST_SLOT);
+    await waitForText(page, t('payment:lateConfirmation.title'));
+    await capture(page, 'out-of-hours');
+  },
+  { initialTime: '2027-03-12T09:00:00+02:00' },
+);
