@@ -1314,7 +1314,8 @@ components:
       name: Idempotency-Key
       in: header
       description: A retry with the same key returns the first result.
-      schema: { type: string, minLength: 1, maxLength: 100 }
+      schema:
+        { type: string, minLength: 1, maxLength: 100, pattern: '^[!-~]+$' }
   responses:
     Error:
       description: The request failed.
