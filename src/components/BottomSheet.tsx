@@ -142,10 +142,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingEnd: spacing.xs,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: {
+    gap: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
 }));

@@ -64,6 +64,11 @@ export function MenuRow({
   }
   return (
     <Touchable
+      aria-label={
+        trailing
+          ? undefined
+          : [label, description, value].filter(Boolean).join(', ')
+      }
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.row, isDisabled && styles.disabled]}

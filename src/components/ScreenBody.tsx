@@ -34,6 +34,8 @@ export function ScreenBody({
       )}
       {isScrollable ? (
         <ScrollView
+          // A page of text has no control that a keyboard could focus to scroll it.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}
