@@ -3,6 +3,7 @@ package directory
 import (
 	"fmt"
 	"math"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -21,22 +22,22 @@ const noSlotMinute = math.MaxInt32
 // is advanced by a periodic job, so it can lag behind the cutoff. The first branch
 // takes the current rows in index order; the second recomputes the few stale ones.
 //
-// The row count is formatted in as a literal, because PostgreSQL plans a statement
-// with a parameter in LIMIT again on every execution.
+// Planning takes longer than running it, so it is written for PostgreSQL to cache
+// one good plan: the row count is a literal, the first branch has a single bound
+// (estimated as many rows), and the second has two (estimated as few).
 const withSlotsSQL = `
 SELECT doctor_summaries.*, page.slot_minutes,
        page.start_minutes[first_index : first_index + 2] AS next_start_minutes
 FROM (
     (SELECT doctor_id, slot_minutes, start_minutes, next_start_minute
      FROM doctor_free_slots JOIN doctors ON doctors.user_id = doctor_id
-     WHERE next_start_minute >= @cutoff AND next_start_minute < @end
-       AND (next_start_minute, doctor_id) > (@after_minute, @after_id) AND @filter
+     WHERE (next_start_minute, doctor_id) > (@after_minute, @after_id) AND @filter
      ORDER BY next_start_minute, doctor_id LIMIT %[1]d)
     UNION ALL
     (SELECT doctor_id, slot_minutes, start_minutes, current_minute
      FROM doctor_free_slots JOIN doctors ON doctors.user_id = doctor_id,
           LATERAL (SELECT start_minutes[width_bucket(@cutoff - 1, start_minutes) + 1] AS current_minute) AS recomputed
-     WHERE next_start_minute < @cutoff AND current_minute < @end
+     WHERE next_start_minute BETWEEN 0 AND @cutoff - 1
        AND (current_minute, doctor_id) > (@after_minute, @after_id) AND @filter
      ORDER BY current_minute, doctor_id LIMIT %[1]d)
     ORDER BY next_start_minute, doctor_id LIMIT %[1]d
@@ -143,18 +144,21 @@ func (q listQuery) listRows(tx *database.Tx, rowCount int) ([]listRow, error) {
 }
 
 func (q listQuery) listRowsWithSlots(tx *database.Tx, rowCount int) ([]listRow, error) {
+	after := q.after
+	if after.NextStartMinute < q.cutoffMinute {
+		after = sortKey{NextStartMinute: q.cutoffMinute}
+	}
 	rows := make([]listRow, 0, rowCount)
 	err := tx.Raw(fmt.Sprintf(withSlotsSQL, rowCount), map[string]any{
 		"filter":       q.filter,
 		"cutoff":       q.cutoffMinute,
-		"end":          q.endMinute,
-		"after_minute": q.after.NextStartMinute,
-		"after_id":     q.after.DoctorID,
+		"after_minute": after.NextStartMinute,
+		"after_id":     after.DoctorID,
 	}).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list doctors with free slots: %w", err)
 	}
-	return rows, nil
+	return slices.DeleteFunc(rows, func(row listRow) bool { return row.NextStartMinutes[0] >= q.endMinute }), nil
 }
 
 func (q listQuery) listRowsWithoutSlots(tx *database.Tx, rowCount int) ([]listRow, error) {
