@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CopyRow } from '../../components/CopyRow';
+import { InfoRow } from '../../components/InfoRow';
+import { Notice } from '../../components/Notice';
+import { TitledCard } from '../../components/TitledCard';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Schemas } from '../../services/api/types';
+import { AppointmentLink } from './AppointmentLink';
+import { PatientRow, ReferenceRow, StartTimeRow } from './AppointmentRows';
+import { ReasonCard } from './ReasonCard';
+import { formatTransferAddress, TransferRows } from './TransferRows';
+
+export function RefundDetails({
+  item: { refund, payment, appointment },
+}: {
+  item: Schemas['StaffRefund'];
+}): ReactElement {
+  const { t } = useTranslation(['staff', 'payment']);
+  const { formatDateTime, formatMoney } = useFormatters();
+  const { destination } = refund;
+
+  return (
+    <>
+      {refund.sent_at ? (
+        <Notice
+          tone="success"
+          message={t('refund.sentAt', { time: formatDateTime(refund.sent_at) })}
+        />
+      ) : null}
+      {!refund.sent_at && !destination && (
+        <Notice
+          tone="warning"
+          title={t('refund.noDestination')}
+          message={t('refund.noDestinationMessage')}
+        />
+      )}
+      <TitledCard icon="arrow-undo-outline" title={t('refund.transfer')}>
+        <CopyRow
+          label={t('fields.amount')}
+          value={String(refund.amount_egp)}
+          displayValue={formatMoney(refund.amount_egp)}
+        />
+        {destination && (
+          <CopyRow
+            label={t(`payment:receivingAddress.${destination.method}`)}
+            value={formatTransferAddress(
+              destination.method,
+              destination.address,
+            )}
+          />
+        )}
+      </TitledCard>
+      <ReasonCard reason={refund.reason ?? t('refund.visitNotHeld')} />
+      <TitledCard icon="receipt-outline" title={t('refund.originalPayment')}>
+        <PatientRow appointment={appointment} />
+        <ReferenceRow appointment={appointment} />
+        <StartTimeRow appointment={appointment} />
+        <InfoRow
+          icon="cash-outline"
+          label={t('fields.fee')}
+          value={formatMoney(payment.amount_egp)}
+        />
+        <TransferRows payment={payment} />
+      </TitledCard>
+      <AppointmentLink appointmentId={appointment.id} />
+    </>
+  );
+}
