@@ -56,9 +56,12 @@ export function readThread(
   threadId: string,
 ): Promise<void> {
   return runWithSocket(server, reader, async socket => {
+    const { thread } = await reader.api.get('/threads/{id}/messages', {
+      path: { id: threadId },
+    });
     await socket.emit('message:read', {
       thread_id: threadId,
-      sequence_number: Number.MAX_SAFE_INTEGER,
+      sequence_number: thread.last_sequence_number,
     });
   });
 }

@@ -108,6 +108,16 @@ func TestRolledBackTransactionNotifiesNobody(t *testing.T) {
 	require.Zero(t, server.CountRows("river_job"))
 }
 
+func TestDeletedUserIsNotNotified(t *testing.T) {
+	t.Parallel()
+	server, user := startServer(t)
+	user.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	notifyUser(server, user, api.NotificationKindRefundSent)
+
+	require.Zero(t, server.CountRows("notifications"))
+}
+
 func TestRegisteredDeviceReceivesThePushOnAnyNode(t *testing.T) {
 	t.Parallel()
 	server, user := startServer(t)

@@ -43,8 +43,8 @@ func NewService(db *database.DB, hub *realtime.Hub, gateway PushGateway) *Servic
 }
 
 // Notify stores a notification and enqueues its push in tx. The gateway is called after the commit,
-// so it cannot block or fail the caller. Notify does nothing while the user has an unread
-// notification for input.ThreadID.
+// so it cannot block or fail the caller. Notify does nothing for a deleted user, or while the user
+// has an unread notification for input.ThreadID.
 func (s *Service) Notify(tx *database.Tx, input Input) error {
 	row := notificationRow{
 		ID:            database.NewID(),

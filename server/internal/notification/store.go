@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/database"
@@ -50,9 +49,14 @@ type inboxCursor struct {
 	ID        uuid.UUID
 }
 
-// insertNotification returns false if the user already has an unread notification for row.ThreadID.
+// insertNotification returns false if the user already has an unread notification for row.ThreadID,
+// or is deleted: staff can settle a payment after its patient has deleted the account.
 func insertNotification(tx *database.Tx, row notificationRow) (bool, error) {
-	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
+	result := tx.Exec(`
+		INSERT INTO notifications (id, user_id, kind, appointment_id, outcome_id, thread_id, created_at)
+		SELECT ?, id, ?, ?, ?, ?, ? FROM users WHERE id = ? AND deleted_at IS NULL
+		ON CONFLICT DO NOTHING`,
+		row.ID, row.Kind, row.AppointmentID, row.OutcomeID, row.ThreadID, row.CreatedAt, row.UserID)
 	if result.Error != nil {
 		return false, fmt.Errorf("insert %s notification: %w", row.Kind, result.Error)
 	}
