@@ -1,4 +1,8 @@
-import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
 export type RequestHandler = (
   config: AxiosRequestConfig,
@@ -21,10 +25,16 @@ export function setUpRequestInterceptor(): RequestInterceptor {
   beforeEach(() => {
     paths.length = 0;
     currentHandler = null;
-    axios.Axios.prototype.request = function interceptRequest(this: unknown, config: AxiosRequestConfig) {
-      const sendRequest = () => request.call(this, config) as Promise<AxiosResponse>;
+    axios.Axios.prototype.request = function interceptRequest(
+      this: unknown,
+      config: AxiosRequestConfig,
+    ) {
+      const sendRequest = () =>
+        request.call(this, config) as Promise<AxiosResponse>;
       paths.push(config.url ?? '');
-      return currentHandler ? currentHandler(config, sendRequest) : sendRequest();
+      return currentHandler
+        ? currentHandler(config, sendRequest)
+        : sendRequest();
     } as typeof request;
   });
   afterEach(() => {

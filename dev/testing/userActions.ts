@@ -4,7 +4,9 @@ type Name = string | RegExp;
 
 /** Waits for an enabled button, then presses it. */
 export async function pressButton(name: Name): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await userEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }
 
 export async function openTab(name: Name): Promise<void> {

@@ -2,7 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { createFakeServices, type FakeServices } from '../../dev/testing/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../dev/testing/createFakeServices';
 import { pressButton } from '../../dev/testing/userActions';
 import { LocaleProvider } from '../contexts/LocaleProvider';
 import { ServicesContext } from '../contexts/ServicesContext';

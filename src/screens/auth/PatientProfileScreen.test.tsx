@@ -1,10 +1,22 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { failWithTimeout, setUpRequestInterceptor } from '../../../dev/testing/interceptRequests';
+import {
+  failWithTimeout,
+  setUpRequestInterceptor,
+} from '../../../dev/testing/interceptRequests';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { fillField, openTab, pressButton } from '../../../dev/testing/userActions';
-import { createDoctor, createPatient, createUser, type TestUser } from '../../../dev/testing/users';
+import {
+  fillField,
+  openTab,
+  pressButton,
+} from '../../../dev/testing/userActions';
+import {
+  createDoctor,
+  createPatient,
+  createUser,
+  type TestUser,
+} from '../../../dev/testing/users';
 
 const server = setUpTestServer();
 const interceptor = setUpRequestInterceptor();
@@ -17,10 +29,16 @@ async function openSetup(): Promise<TestUser> {
   return user;
 }
 
-async function fillProfile({ birthDate = '1990-04-02', phone = '01012345678' } = {}): Promise<void> {
+async function fillProfile({
+  birthDate = '1990-04-02',
+  phone = '01012345678',
+} = {}): Promise<void> {
   await fillField('Full name', ' Hoda Samir ');
   await pressButton('Date of birth');
-  await fireEvent.changeText(screen.getByTestId('date-time-picker-input'), birthDate);
+  await fireEvent.changeText(
+    screen.getByTestId('date-time-picker-input'),
+    birthDate,
+  );
   await userEvent.press(screen.getByTestId('date-time-picker-confirm'));
   await userEvent.press(screen.getByRole('radio', { name: 'Female' }));
   await fillField('Mobile number', phone);
@@ -52,7 +70,9 @@ test('consent starts unticked and is required', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('We need your consent to continue.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We need your consent to continue.'),
+  ).toBeOnTheScreen();
 });
 
 test('refuses an invalid number at its field', async () => {
@@ -61,7 +81,9 @@ test('refuses an invalid number at its field', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/Enter a valid mobile number/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Enter a valid mobile number/),
+  ).toBeOnTheScreen();
 });
 
 test('refuses someone who turns 18 tomorrow', async () => {
@@ -70,7 +92,9 @@ test('refuses someone who turns 18 tomorrow', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('You must be 18 or older to use Tammeni.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You must be 18 or older to use Tammeni.'),
+  ).toBeOnTheScreen();
 });
 
 test('keeps what was typed when saving times out', async () => {

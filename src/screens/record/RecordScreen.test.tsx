@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createVisit, signOutcome, type TestVisit } from '../../../dev/testing/appointments';
+import {
+  createVisit,
+  signOutcome,
+  type TestVisit,
+} from '../../../dev/testing/appointments';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
@@ -11,7 +15,9 @@ const server = setUpTestServer();
 let visit: TestVisit;
 
 beforeEach(async () => {
-  const doctor = await createDoctor(server, { credentials: { syndicate_no: '184302' } });
+  const doctor = await createDoctor(server, {
+    credentials: { syndicate_no: '184302' },
+  });
   visit = await createVisit(server, { status: 'completed', doctor });
 });
 
@@ -23,11 +29,16 @@ async function openRecord(): Promise<FakeServices> {
 
 async function signCorrectedOutcome(): Promise<void> {
   const original = await signOutcome(visit, { diagnosis: 'First diagnosis' });
-  await signOutcome(visit, { diagnosis: 'Second diagnosis', corrects_outcome_id: original.id });
+  await signOutcome(visit, {
+    diagnosis: 'Second diagnosis',
+    corrects_outcome_id: original.id,
+  });
 }
 
 function readRecordAsDoctor(): Promise<unknown> {
-  return visit.doctor.api.get('/outcomes', { query: { patient_id: visit.patient.id } });
+  return visit.doctor.api.get('/outcomes', {
+    query: { patient_id: visit.patient.id },
+  });
 }
 
 test('an open Record shows a newly signed outcome without a refresh', async () => {
@@ -109,11 +120,15 @@ test("revoking ends the doctor's access", async () => {
   await pressButton('Yes, revoke');
 
   await screen.findByText('No access');
-  await expect(readRecordAsDoctor()).rejects.toMatchObject({ code: 'record_not_shared' });
+  await expect(readRecordAsDoctor()).rejects.toMatchObject({
+    code: 'record_not_shared',
+  });
 });
 
 test('the patient can give access again', async () => {
-  await visit.patient.api.delete('/care-team/{doctor_id}', { path: { doctor_id: visit.doctor.id } });
+  await visit.patient.api.delete('/care-team/{doctor_id}', {
+    path: { doctor_id: visit.doctor.id },
+  });
   await openRecord();
   await pressButton(/Care team/);
 

@@ -1,11 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createVisit, signOutcome, type TestVisit } from '../../../dev/testing/appointments';
+import {
+  createVisit,
+  signOutcome,
+  type TestVisit,
+} from '../../../dev/testing/appointments';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
 import { renderApp, type RenderOptions } from '../../../dev/testing/renderApp';
 import { waitUntilStored } from '../../../dev/testing/storedData';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { fillField, openTab, pressButton } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+} from '../../../dev/testing/userActions';
 import type { Schemas } from '../../services/api/types';
 
 const server = setUpTestServer();
@@ -15,7 +23,9 @@ beforeEach(async () => {
   visit = await createVisit(server, { status: 'completed' });
 });
 
-async function openVisit(options: RenderOptions = { user: visit.doctor }): Promise<FakeServices> {
+async function openVisit(
+  options: RenderOptions = { user: visit.doctor },
+): Promise<FakeServices> {
   const services = await renderApp(server, options);
   await openTab('Past');
   await pressButton(/Omar Fathy/);
@@ -38,11 +48,16 @@ async function previewAndSign(): Promise<void> {
 
 async function listOutcomes(): Promise<Schemas['Outcome'][]> {
   const path = { id: visit.appointment.id };
-  return (await visit.doctor.api.get('/appointments/{id}/outcomes', { path })).items;
+  return (await visit.doctor.api.get('/appointments/{id}/outcomes', { path }))
+    .items;
 }
 
 async function waitForDraft(diagnosis: string): Promise<void> {
-  await waitFor(async () => expect(await listOutcomes()).toMatchObject([{ status: 'draft', diagnosis }]));
+  await waitFor(async () =>
+    expect(await listOutcomes()).toMatchObject([
+      { status: 'draft', diagnosis },
+    ]),
+  );
 }
 
 test('Signed outcome locked', async () => {
@@ -52,7 +67,9 @@ test('Signed outcome locked', async () => {
 
   await screen.findByRole('button', { name: 'Write a correction' });
   expect(screen.queryByLabelText('Diagnosis')).toBeNull();
-  await expect(signOutcome(visit, { diagnosis: 'Edited' })).rejects.toMatchObject({ code: 'outcome_signed' });
+  await expect(
+    signOutcome(visit, { diagnosis: 'Edited' }),
+  ).rejects.toMatchObject({ code: 'outcome_signed' });
 
   await screen.unmount();
   await renderApp(server, { user: visit.patient });
@@ -90,12 +107,18 @@ test('text typed offline survives a restart and then reaches the server', async 
   const services = await openEditor();
   await act(() => services.connectivity.setOnline(false));
   await fillField('Diagnosis', 'Typed offline');
-  await waitUntilStored(services, `outcomeDraft.${visit.appointment.id}`, 'Typed offline');
+  await waitUntilStored(
+    services,
+    `outcomeDraft.${visit.appointment.id}`,
+    'Typed offline',
+  );
   await screen.unmount();
 
   await openEditor({ deviceStorage: services.deviceStorage });
 
-  expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Typed offline');
+  expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue(
+    'Typed offline',
+  );
   await waitForDraft('Typed offline');
 });
 
@@ -128,7 +151,9 @@ test('signs the prescriptions that were filled in, and leaves out a blank one', 
 
   await previewAndSign();
 
-  expect((await listOutcomes())[0]?.prescriptions).toEqual([{ drug: 'Paracetamol', dose: '500 mg', duration: '' }]);
+  expect((await listOutcomes())[0]?.prescriptions).toEqual([
+    { drug: 'Paracetamol', dose: '500 mg', duration: '' },
+  ]);
 });
 
 test('a correction starts from the signed outcome and links it', async () => {

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMinutes, createVisit, signOutcome, type TestVisit } from '../../../dev/testing/appointments';
+import {
+  addMinutes,
+  createVisit,
+  signOutcome,
+  type TestVisit,
+} from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
 import { openTab, pressButton } from '../../../dev/testing/userActions';
@@ -9,19 +14,33 @@ import { createDoctor } from '../../../dev/testing/users';
 const server = setUpTestServer();
 
 async function getStatus({ patient, appointment }: TestVisit): Promise<string> {
-  return (await patient.api.get('/appointments/{id}', { path: { id: appointment.id } })).status;
+  return (
+    await patient.api.get('/appointments/{id}', {
+      path: { id: appointment.id },
+    })
+  ).status;
 }
 
-async function joinAsDoctorAlone(visit: TestVisit, minutesAfterStart: number): Promise<void> {
-  await server.setClock(addMinutes(visit.appointment.starts_at, minutesAfterStart));
-  await visit.doctor.api.post('/appointments/{id}/join', { path: { id: visit.appointment.id } });
+async function joinAsDoctorAlone(
+  visit: TestVisit,
+  minutesAfterStart: number,
+): Promise<void> {
+  await server.setClock(
+    addMinutes(visit.appointment.starts_at, minutesAfterStart),
+  );
+  await visit.doctor.api.post('/appointments/{id}/join', {
+    path: { id: visit.appointment.id },
+  });
 }
 
 /** Books a second visit of a patient whose first has a signed outcome. */
 async function createFollowUp(): Promise<TestVisit> {
   const firstVisit = await createVisit(server, { status: 'completed' });
   await signOutcome(firstVisit, { diagnosis: 'Earlier diagnosis' });
-  return createVisit(server, { ...firstVisit, startsAt: '2027-03-10T17:00:00+02:00' });
+  return createVisit(server, {
+    ...firstVisit,
+    startsAt: '2027-03-10T17:00:00+02:00',
+  });
 }
 
 test("a new booking appears with the patient's name and reason, without a refresh", async () => {
@@ -41,7 +60,9 @@ test('Join says when it opens, by the clock of the server', async () => {
 
   await renderApp(server, { user: doctor });
 
-  expect(await screen.findByRole('button', { name: /Join opens at 4:50\sPM/ })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: /Join opens at 4:50\sPM/ }),
+  ).toBeDisabled();
 });
 
 test('Join is enabled inside the join window', async () => {
@@ -50,7 +71,9 @@ test('Join is enabled inside the join window', async () => {
 
   await renderApp(server, { user: doctor });
 
-  expect(await screen.findByRole('button', { name: 'Join call' })).toBeEnabled();
+  expect(
+    await screen.findByRole('button', { name: 'Join call' }),
+  ).toBeEnabled();
 });
 
 test('a completed visit without an outcome is listed under To sign', async () => {
@@ -78,7 +101,9 @@ test('revoking access removes the record from an open visit', async () => {
   await pressButton(/Omar Fathy/);
   await screen.findByText('Earlier diagnosis');
 
-  await patient.api.delete('/care-team/{doctor_id}', { path: { doctor_id: doctor.id } });
+  await patient.api.delete('/care-team/{doctor_id}', {
+    path: { doctor_id: doctor.id },
+  });
 
   expect(await screen.findByText('Record not shared')).toBeOnTheScreen();
   expect(screen.queryByText('Earlier diagnosis')).toBeNull();
@@ -91,7 +116,9 @@ test('the doctor reports that they cannot attend', async () => {
   await pressButton('I can’t attend');
   await pressButton('Yes, I can’t attend');
 
-  expect(await screen.findByText(/You told us you can’t attend/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/You told us you can’t attend/),
+  ).toBeOnTheScreen();
 });
 
 test('the doctor completes a visit that both joined', async () => {

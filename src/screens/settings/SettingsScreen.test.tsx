@@ -3,16 +3,30 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createVisit } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { fillField, openTab, pressButton } from '../../../dev/testing/userActions';
-import { createPatient, createStaff, signIn, type TestUser } from '../../../dev/testing/users';
+import {
+  fillField,
+  openTab,
+  pressButton,
+} from '../../../dev/testing/userActions';
+import {
+  createPatient,
+  createStaff,
+  signIn,
+  type TestUser,
+} from '../../../dev/testing/users';
 
 const LATIN_LETTER = /[a-z]/i;
 
 const server = setUpTestServer();
 
-async function chooseLanguage(rowName: RegExp, languageName: string): Promise<void> {
+async function chooseLanguage(
+  rowName: RegExp,
+  languageName: string,
+): Promise<void> {
   await pressButton(rowName);
-  await userEvent.press(await screen.findByRole('radio', { name: languageName }));
+  await userEvent.press(
+    await screen.findByRole('radio', { name: languageName }),
+  );
 }
 
 async function openDeletion(user: TestUser): Promise<void> {
@@ -35,14 +49,19 @@ test('Arabic layout', async () => {
   await chooseLanguage(/Language/, 'العربية');
 
   await screen.findByRole('tab', { name: 'الإعدادات' });
-  expect(screen.getByTestId('direction-root')).toHaveStyle({ direction: 'rtl' });
+  expect(screen.getByTestId('direction-root')).toHaveStyle({
+    direction: 'rtl',
+  });
   expect(services.locale.applyLocale).toHaveBeenCalledWith('ar');
   expect(screen.queryAllByText(LATIN_LETTER)).toEqual([]);
   expect(screen.queryAllByLabelText(LATIN_LETTER)).toEqual([]);
 });
 
 test("the app's language outlasts a cold start on a phone in the other language", async () => {
-  const { deviceStorage } = await renderApp(server, { user: await createPatient(server), locale: 'ar' });
+  const { deviceStorage } = await renderApp(server, {
+    user: await createPatient(server),
+    locale: 'ar',
+  });
   await openTab('الإعدادات');
   await chooseLanguage(/اللغة/, 'English');
   await screen.unmount();
@@ -50,7 +69,9 @@ test("the app's language outlasts a cold start on a phone in the other language"
   await renderApp(server, { deviceStorage, locale: 'ar' });
 
   await screen.findByRole('tab', { name: 'Settings' });
-  expect(screen.getByTestId('direction-root')).toHaveStyle({ direction: 'ltr' });
+  expect(screen.getByTestId('direction-root')).toHaveStyle({
+    direction: 'ltr',
+  });
 });
 
 test("the server learns the app's language", async () => {
@@ -59,7 +80,9 @@ test("the server learns the app's language", async () => {
 
   await renderApp(server, { user: patient, locale: 'en' });
 
-  await waitFor(async () => expect((await patient.api.get('/me')).locale).toBe('en'));
+  await waitFor(async () =>
+    expect((await patient.api.get('/me')).locale).toBe('en'),
+  );
 });
 
 test("shows the app's version", async () => {
@@ -71,13 +94,17 @@ test("shows the app's version", async () => {
 });
 
 test("exports the patient's data as one JSON file", async () => {
-  const { sharing } = await renderApp(server, { user: await createPatient(server) });
+  const { sharing } = await renderApp(server, {
+    user: await createPatient(server),
+  });
   await openTab('Settings');
 
   await pressButton('Export my data');
 
   await waitFor(() => expect(sharing.shareJsonFile).toHaveBeenCalled());
-  expect(JSON.parse(sharing.shareJsonFile.mock.lastCall?.[0].content ?? '')).toMatchObject({
+  expect(
+    JSON.parse(sharing.shareJsonFile.mock.lastCall?.[0].content ?? ''),
+  ).toMatchObject({
     patient_profile: { full_name: 'Omar Fathy' },
   });
 });
@@ -85,7 +112,9 @@ test("exports the patient's data as one JSON file", async () => {
 test('deletion first lists what it cancels, refunds and retains', async () => {
   await openDeletion((await createVisit(server)).patient);
 
-  expect(await screen.findByText('Your upcoming appointment is cancelled.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your upcoming appointment is cancelled.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/We refund EGP\s450/)).toBeOnTheScreen();
   expect(screen.getByText(/Signed outcomes .* are retained/)).toBeOnTheScreen();
 });
@@ -100,7 +129,10 @@ test('the refund goes to the destination given before deletion', async () => {
   await confirmDeletion();
 
   const { items } = await (await createStaff(server)).api.get('/staff/refunds');
-  expect(items[0]?.refund.destination).toEqual({ method: 'instapay', address: 'omar@instapay' });
+  expect(items[0]?.refund.destination).toEqual({
+    method: 'instapay',
+    address: 'omar@instapay',
+  });
 });
 
 test('a missing refund destination does not block deletion', async () => {

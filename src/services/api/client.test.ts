@@ -1,7 +1,11 @@
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { createApiClient, type ApiClient, type ApiClientOptions } from './client';
+import {
+  createApiClient,
+  type ApiClient,
+  type ApiClientOptions,
+} from './client';
 
 let server: Server;
 
@@ -22,15 +26,22 @@ afterEach(() => {
 });
 
 test('escapes path parameters', async () => {
-  const api = await createClientOf((request, response) => response.end(request.url));
+  const api = await createClientOf((request, response) =>
+    response.end(request.url),
+  );
 
-  expect(await api.get('/doctors/{id}', { path: { id: 'a/b c' } })).toBe('/doctors/a%2Fb%20c');
+  expect(await api.get('/doctors/{id}', { path: { id: 'a/b c' } })).toBe(
+    '/doctors/a%2Fb%20c',
+  );
 });
 
 test("reports the server's time, also from a failure", async () => {
   const onServerTime = jest.fn();
   const api = await createClientOf(
-    (_request, response) => response.writeHead(500, { 'X-Server-Time': '2027-03-07T09:00:00+02:00' }).end(),
+    (_request, response) =>
+      response
+        .writeHead(500, { 'X-Server-Time': '2027-03-07T09:00:00+02:00' })
+        .end(),
     { onServerTime },
   );
 
@@ -40,22 +51,34 @@ test("reports the server's time, also from a failure", async () => {
 });
 
 test("rejects with the server's code and field errors", async () => {
-  const body = { code: 'invalid_request', message: 'bad phone', fields: { phone: 'invalid_phone' } };
-  const api = await createClientOf((_request, response) => response.writeHead(400).end(JSON.stringify(body)));
+  const body = {
+    code: 'invalid_request',
+    message: 'bad phone',
+    fields: { phone: 'invalid_phone' },
+  };
+  const api = await createClientOf((_request, response) =>
+    response.writeHead(400).end(JSON.stringify(body)),
+  );
 
   await expect(api.get('/me')).rejects.toMatchObject({ ...body, status: 400 });
 });
 
 test("maps a proxy's error page to service_unavailable", async () => {
-  const api = await createClientOf((_request, response) => response.writeHead(502).end('<html>'));
+  const api = await createClientOf((_request, response) =>
+    response.writeHead(502).end('<html>'),
+  );
 
-  await expect(api.get('/me')).rejects.toMatchObject({ code: 'service_unavailable' });
+  await expect(api.get('/me')).rejects.toMatchObject({
+    code: 'service_unavailable',
+  });
 });
 
 test('rejects with timeout when no response arrives', async () => {
   const api = await createClientOf(() => {});
 
-  await expect(api.get('/me', { timeoutMs: 50 })).rejects.toMatchObject({ code: 'timeout' });
+  await expect(api.get('/me', { timeoutMs: 50 })).rejects.toMatchObject({
+    code: 'timeout',
+  });
 });
 
 test('rejects with network when the connection drops', async () => {
@@ -74,5 +97,8 @@ test('drops a reply that arrives after the session ended', async () => {
     { signal: abortController.signal },
   );
 
-  await expect(api.get('/me')).rejects.toMatchObject({ code: 'unauthenticated', status: undefined });
+  await expect(api.get('/me')).rejects.toMatchObject({
+    code: 'unauthenticated',
+    status: undefined,
+  });
 });

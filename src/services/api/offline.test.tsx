@@ -23,7 +23,10 @@ const interceptor = setUpRequestInterceptor();
 
 /** Opens a patient's Record, and waits until the offline cache has it. */
 async function openCachedRecord(): Promise<FakeServices> {
-  const visit = await createVisit(server, { status: 'completed', reason: 'Sentinel reason' });
+  const visit = await createVisit(server, {
+    status: 'completed',
+    reason: 'Sentinel reason',
+  });
   await signOutcome(visit, { diagnosis: DIAGNOSIS });
   const services = await renderApp(server, { user: visit.patient });
   await openTab('Record');
@@ -74,7 +77,12 @@ test('a timeout counts as offline, and the app recovers by itself', async () => 
 
   interceptor.setHandler(null);
 
-  expect(await screen.findByRole('button', { name: 'Revoke access', disabled: false })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {
+      name: 'Revoke access',
+      disabled: false,
+    }),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
 
@@ -119,7 +127,13 @@ test("the app's storage never holds health data as plaintext", async () => {
   const writtenValues = [
     ...services.storage.setItem.mock.calls,
     ...services.secureStorage.setItem.mock.calls,
-  ].flatMap(([key, value]) => [key, value, Buffer.from(value, 'base64').toString()]);
+  ].flatMap(([key, value]) => [
+    key,
+    value,
+    Buffer.from(value, 'base64').toString(),
+  ]);
 
-  expect(writtenValues.join('\n')).not.toMatch(/Sentinel|Amlodipine|Omar Fathy|1012345678/);
+  expect(writtenValues.join('\n')).not.toMatch(
+    /Sentinel|Amlodipine|Omar Fathy|1012345678/,
+  );
 });

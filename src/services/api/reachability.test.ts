@@ -5,7 +5,12 @@ function createFixture() {
   const connectivity = createFakeConnectivity(true);
   const probeServer = jest.fn<Promise<void>, []>().mockResolvedValue();
   const reachability = createReachability(connectivity, probeServer);
-  return { connectivity, probeServer, reachability, stop: reachability.start() };
+  return {
+    connectivity,
+    probeServer,
+    reachability,
+    stop: reachability.start(),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { AxiosResponse } from 'axios';
 
 import { createVisit, signOutcome } from '../../../dev/testing/appointments';
-import { createFakeServices, type FakeServices } from '../../../dev/testing/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../../dev/testing/createFakeServices';
 import { setUpRequestInterceptor } from '../../../dev/testing/interceptRequests';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { waitUntilStored } from '../../../dev/testing/storedData';
@@ -41,11 +44,15 @@ async function signOutThroughSettings(): Promise<void> {
 }
 
 function lockSecureStorage(services: FakeServices): void {
-  services.secureStorage.getItem.mockRejectedValueOnce(new Error('the keychain is locked'));
+  services.secureStorage.getItem.mockRejectedValueOnce(
+    new Error('the keychain is locked'),
+  );
 }
 
 test('a restart keeps the user signed in', async () => {
-  const { deviceStorage } = await renderApp(server, { user: await createPatient(server) });
+  const { deviceStorage } = await renderApp(server, {
+    user: await createPatient(server),
+  });
   await screen.unmount();
 
   await renderApp(server, { deviceStorage });
@@ -59,30 +66,44 @@ test('crash reports get the user id, and lose it at sign-out', async () => {
 
   await signOutThroughSettings();
 
-  expect(services.crashReports.setUserId.mock.calls).toEqual([[patient.id], [null]]);
+  expect(services.crashReports.setUserId.mock.calls).toEqual([
+    [patient.id],
+    [null],
+  ]);
 });
 
 test('sign-out ends the session on the server', async () => {
-  const services = await renderApp(server, { user: await createPatient(server) });
+  const services = await renderApp(server, {
+    user: await createPatient(server),
+  });
   const api = await createClientOfApp(services);
 
   await signOutThroughSettings();
 
-  await waitFor(() => expect(api.get('/me')).rejects.toMatchObject({ status: 401 }));
+  await waitFor(() =>
+    expect(api.get('/me')).rejects.toMatchObject({ status: 401 }),
+  );
 });
 
 test('sign-out leaves nothing on the device', async () => {
-  const services = await renderApp(server, { user: await createPatientWithOutcome() });
+  const services = await renderApp(server, {
+    user: await createPatientWithOutcome(),
+  });
   await openTab('Record');
   await waitUntilStored(services, OFFLINE_CACHE_KEY, DIAGNOSIS);
 
   await signOutThroughSettings();
 
-  expect(services.deviceStorage).toEqual({ items: new Map(), secureItems: new Map() });
+  expect(services.deviceStorage).toEqual({
+    items: new Map(),
+    secureItems: new Map(),
+  });
 });
 
 test('a 401 signs the user out and says why', async () => {
-  const services = await renderApp(server, { user: await createPatient(server) });
+  const services = await renderApp(server, {
+    user: await createPatient(server),
+  });
   await screen.findByRole('tab', { name: 'Doctors' });
 
   await (await createClientOfApp(services)).post('/auth/sign-out');
@@ -91,15 +112,22 @@ test('a 401 signs the user out and says why', async () => {
   expect(services.deviceStorage.secureItems.size).toBe(0);
 });
 
-test("a reply that arrives after sign-out is not shown to the next user", async () => {
+test('a reply that arrives after sign-out is not shown to the next user', async () => {
   const firstPatient = await createPatientWithOutcome();
-  const secondPatient = await createPatient(server, { full_name: 'Hoda Samir' });
-  await renderApp(server, { user: firstPatient, subject: secondPatient.subject });
+  const secondPatient = await createPatient(server, {
+    full_name: 'Hoda Samir',
+  });
+  await renderApp(server, {
+    user: firstPatient,
+    subject: secondPatient.subject,
+  });
   const deliverReplies: (() => void)[] = [];
   interceptor.setHandler(async ({ url }, sendRequest) => {
     const response = await sendRequest();
     return url === '/outcomes'
-      ? new Promise<AxiosResponse>(resolve => deliverReplies.push(() => resolve(response)))
+      ? new Promise<AxiosResponse>(resolve =>
+          deliverReplies.push(() => resolve(response)),
+        )
       : response;
   });
   await openTab('Record');
@@ -117,7 +145,10 @@ test("a reply that arrives after sign-out is not shown to the next user", async 
 });
 
 test('a failed read of secure storage is not a sign-out', async () => {
-  await renderApp(server, { user: await createPatient(server), configureServices: lockSecureStorage });
+  await renderApp(server, {
+    user: await createPatient(server),
+    configureServices: lockSecureStorage,
+  });
   await screen.findByText('We couldn’t open your account');
 
   await pressButton('Try again');
@@ -126,7 +157,10 @@ test('a failed read of secure storage is not a sign-out', async () => {
 });
 
 test('the user can give up a session that cannot be read', async () => {
-  await renderApp(server, { user: await createPatient(server), configureServices: lockSecureStorage });
+  await renderApp(server, {
+    user: await createPatient(server),
+    configureServices: lockSecureStorage,
+  });
 
   await pressButton('Sign in again');
 
@@ -136,7 +170,10 @@ test('the user can give up a session that cannot be read', async () => {
 test('a background fetch on a locked phone sends no request and keeps the session', async () => {
   const patient = await createPatient(server);
   const services = createFakeServices({ apiUrl: server.url });
-  await establishSession(services, await fetchTestCredential(server.url, patient.subject));
+  await establishSession(
+    services,
+    await fetchTestCredential(server.url, patient.subject),
+  );
   lockSecureStorage(services);
   interceptor.paths.length = 0;
 

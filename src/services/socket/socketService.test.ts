@@ -16,7 +16,12 @@ afterEach(() => stopSocket());
 async function connectSocket({ token }: TestUser) {
   const connectivity = createFakeConnectivity(true);
   const onRefusal = jest.fn();
-  const socket = createSocketService({ url: server.url, token, connectivity, onRefusal });
+  const socket = createSocketService({
+    url: server.url,
+    token,
+    connectivity,
+    onRefusal,
+  });
   stopSocket = socket.start();
   await waitFor(() => expect(socket.isReady()).toBe(true));
 
@@ -39,21 +44,33 @@ test("delivers the server's events", async () => {
 test("rejects with the code of the server's acknowledgement", async () => {
   const { socket } = await connectSocket(await createPatient(server));
 
-  await expect(socket.emit('thread:join', UNKNOWN_THREAD)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(
+    socket.emit('thread:join', UNKNOWN_THREAD),
+  ).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('rejects at once without a network', async () => {
-  const { socket, connectivity } = await connectSocket(await createPatient(server));
+  const { socket, connectivity } = await connectSocket(
+    await createPatient(server),
+  );
 
   connectivity.setOnline(false);
 
-  await expect(socket.emit('thread:join', UNKNOWN_THREAD)).rejects.toMatchObject({ code: 'network' });
+  await expect(
+    socket.emit('thread:join', UNKNOWN_THREAD),
+  ).rejects.toMatchObject({ code: 'network' });
 });
 
 test('reconnects when the device changes networks', async () => {
-  const { connectivity, statuses } = await connectSocket(await createPatient(server));
+  const { connectivity, statuses } = await connectSocket(
+    await createPatient(server),
+  );
 
-  connectivity.setState({ isOnline: true, connectionType: 'cellular', cellularGeneration: '4g' });
+  connectivity.setState({
+    isOnline: true,
+    connectionType: 'cellular',
+    cellularGeneration: '4g',
+  });
 
   await waitFor(() => expect(statuses).toEqual([false, true]));
 });
@@ -63,7 +80,9 @@ test('reconnects after a server restart', async () => {
 
   await server.restart();
 
-  await waitFor(() => expect(statuses).toEqual([false, true]), { timeout: 60_000 });
+  await waitFor(() => expect(statuses).toEqual([false, true]), {
+    timeout: 60_000,
+  });
 });
 
 test('reports each refusal of an ended session', async () => {
@@ -72,5 +91,7 @@ test('reports each refusal of an ended session', async () => {
 
   await patient.api.post('/auth/sign-out');
 
-  await waitFor(() => expect(onRefusal.mock.calls.length).toBeGreaterThanOrEqual(2));
+  await waitFor(() =>
+    expect(onRefusal.mock.calls.length).toBeGreaterThanOrEqual(2),
+  );
 });
