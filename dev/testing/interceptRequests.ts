@@ -29,7 +29,7 @@ export function setUpRequestInterceptor(): RequestInterceptor {
       this: unknown,
       config: AxiosRequestConfig,
     ) {
-      const sendRequest = () =>
+      const sendRequest = (): Promise<AxiosResponse> =>
         request.call(this, config) as Promise<AxiosResponse>;
       paths.push(config.url ?? '');
       return currentHandler

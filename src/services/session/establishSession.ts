@@ -8,7 +8,7 @@ import { wipeUserStorage } from './userStorage';
 
 /** Exchanges an identity provider's credential for a session, and stores that session. */
 export async function establishSession(
-  services: Services,
+  services: Pick<Services, 'config' | 'storage' | 'secureStorage'>,
   credential: IdentityCredential,
 ): Promise<StoredSession> {
   const api = createApiClient({ baseUrl: services.config.apiUrl });
