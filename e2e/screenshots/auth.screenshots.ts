@@ -1,4 +1,9 @@
-import { createDoctor, createPatient, createUser, signIn } from '../../dev/testing/users';
+import {
+  createDoctor,
+  createPatient,
+  createUser,
+  signIn,
+} from '../../dev/testing/users';
 import { failRequests, stallRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario } from '../support/scenarios';
@@ -22,9 +27,15 @@ defineScenario('welcome', async context => {
   await captureText('02-welcome-offline', i18n.t('auth:welcome.offline'));
   await setOnline(true);
 
-  await failRequests(page, SIGN_IN_ROUTE, { status: 503, code: 'identity_provider_unavailable' });
+  await failRequests(page, SIGN_IN_ROUTE, {
+    status: 503,
+    code: 'identity_provider_unavailable',
+  });
   await startSignIn();
-  await captureText('03-welcome-error', i18n.t('errors:codes.identity_provider_unavailable'));
+  await captureText(
+    '03-welcome-error',
+    i18n.t('errors:codes.identity_provider_unavailable'),
+  );
 
   await stallRequests(page, SIGN_IN_ROUTE);
   await startSignIn();
@@ -38,16 +49,24 @@ defineScenario('session', async context => {
   const { press, openTab, captureText } = createSteps(context, page);
 
   await page.route(/\/care-team$/, route =>
-    route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: { items: [null] } }),
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { items: [null] },
+    }),
   );
   await openTab(i18n.t('navigation:tabs.Record'));
   await captureText('05-crash', i18n.t('navigation:crash.message'));
 
   await failRequests(page, /\/me$/, { status: 401, code: 'unauthenticated' });
   await page.reload();
-  await captureText('06-session-expired', i18n.t('auth:welcome.sessionExpired'));
+  await captureText(
+    '06-session-expired',
+    i18n.t('auth:welcome.sessionExpired'),
+  );
 
-  await page.evaluate(() => sessionStorage.setItem('secureStorage:session', 'unreadable'));
+  await page.evaluate(() =>
+    sessionStorage.setItem('secureStorage:session', 'unreadable'),
+  );
   await page.reload();
   await captureText('07-session-unreadable', i18n.t('auth:unreadable.title'));
   await press(i18n.t('auth:unreadable.signInAgain'));
@@ -71,20 +90,28 @@ defineScenario('patient profile', async context => {
   const { server, openApp, i18n, locale } = context;
   await createDoctor(server);
   const page = await openApp({ user: await createUser(server, 'patient') });
-  const { press, openTab, setOnline, captureText, captureLoadingAndError } = createSteps(context, page);
+  const { press, openTab, setOnline, captureText, captureLoadingAndError } =
+    createSteps(context, page);
   const saveLabel = i18n.t('auth:profile.saveAndContinue');
 
   await press(/2:30|٢:٣٠/);
   await captureText('11-profile-setup', saveLabel);
 
   await press(saveLabel);
-  await captureText('12-profile-invalid', i18n.t('errors:fields.consent_required'));
+  await captureText(
+    '12-profile-invalid',
+    i18n.t('errors:fields.consent_required'),
+  );
 
-  await page.getByLabel(i18n.t('auth:profile.fullName')).fill(SAMPLE_VISIT_TEXT[locale].patientNames[0]);
+  await page
+    .getByLabel(i18n.t('auth:profile.fullName'))
+    .fill(SAMPLE_VISIT_TEXT[locale].patientNames[0]);
   await press(i18n.t('auth:profile.birthDate'));
   await page.getByTestId('date-time-picker-input').fill('1974-05-12');
   await page.getByTestId('date-time-picker-confirm').click();
-  await page.getByRole('radio', { name: i18n.t('sex.male'), exact: true }).click();
+  await page
+    .getByRole('radio', { name: i18n.t('sex.male'), exact: true })
+    .click();
   await page.getByLabel(i18n.t('auth:profile.phone')).fill('01012345678');
   await page.getByRole('checkbox').click();
   await setOnline(false);
@@ -97,7 +124,10 @@ defineScenario('patient profile', async context => {
 
   await failRequests(page, PROFILE_ROUTE);
   await press(saveLabel);
-  await captureText('15-profile-save-error', i18n.t('errors:codes.internal_error'));
+  await captureText(
+    '15-profile-save-error',
+    i18n.t('errors:codes.internal_error'),
+  );
   await page.unroute(PROFILE_ROUTE);
   await Promise.all([page.waitForResponse(PROFILE_ROUTE), press(saveLabel)]);
 
@@ -111,5 +141,8 @@ defineScenario('patient profile', async context => {
 
   await stallRequests(page, PROFILE_ROUTE);
   await press(i18n.t('actions.save'));
-  await captureText('18-profile-submitting', i18n.t('auth:profile.birthDateHint'));
+  await captureText(
+    '18-profile-submitting',
+    i18n.t('auth:profile.birthDateHint'),
+  );
 });

@@ -7,8 +7,12 @@ import { createSteps } from '../support/steps';
 defineScenario('empty record', async context => {
   const { server, openApp, i18n } = context;
   const page = await openApp({ user: await createPatient(server) });
-  const { press, openTab, captureText, captureLoadingAndError } = createSteps(context, page);
-  const openRecord = (): Promise<void> => openTab(i18n.t('navigation:tabs.Record'));
+  const { press, openTab, captureText, captureLoadingAndError } = createSteps(
+    context,
+    page,
+  );
+  const openRecord = (): Promise<void> =>
+    openTab(i18n.t('navigation:tabs.Record'));
   const openCareTeam = async (): Promise<void> => {
     await openRecord();
     await press(i18n.t('record:careTeam.title'));
@@ -19,13 +23,17 @@ defineScenario('empty record', async context => {
   await captureLoadingAndError('02-record', /\/outcomes$/, openRecord);
 
   await openCareTeam();
-  await captureText('08-care-team-empty', i18n.t('record:careTeam.emptyMessage'));
+  await captureText(
+    '08-care-team-empty',
+    i18n.t('record:careTeam.emptyMessage'),
+  );
   await captureLoadingAndError('09-care-team', /\/care-team$/, openCareTeam);
 });
 
 defineScenario('record', async context => {
   const { server, openApp, i18n, locale } = context;
-  const { patientNames, outcome, correctedDiagnosis } = SAMPLE_VISIT_TEXT[locale];
+  const { patientNames, outcome, correctedDiagnosis } =
+    SAMPLE_VISIT_TEXT[locale];
   const patient = await createPatient(server, { full_name: patientNames[0] });
   const visit = await createVisit(server, { patient, status: 'completed' });
   const original = await signOutcome(visit, outcome);
@@ -36,11 +44,21 @@ defineScenario('record', async context => {
   await press(outcome.diagnosis);
   await captureText('05-outcome', i18n.t('record:outcome.bookFollowUp'));
 
-  await signOutcome(visit, { ...outcome, diagnosis: correctedDiagnosis, corrects_outcome_id: original.id });
-  await captureText('06-outcome-superseded', i18n.t('record:outcome.supersededNotice'));
+  await signOutcome(visit, {
+    ...outcome,
+    diagnosis: correctedDiagnosis,
+    corrects_outcome_id: original.id,
+  });
+  await captureText(
+    '06-outcome-superseded',
+    i18n.t('record:outcome.supersededNotice'),
+  );
   await press(i18n.t('record:outcome.openCorrection'));
   await page.getByText(i18n.t('record:outcome.correctionNotice')).waitFor();
-  await captureText('07-outcome-correction', i18n.t('record:outcome.syndicateNumber'));
+  await captureText(
+    '07-outcome-correction',
+    i18n.t('record:outcome.syndicateNumber'),
+  );
 
   await press(i18n.t('actions.back'));
   await captureText('03-record', correctedDiagnosis);
@@ -48,11 +66,16 @@ defineScenario('record', async context => {
   await captureText('04-record-offline', i18n.t('offline.banner'));
   await setOnline(true);
 
-  await visit.doctor.api.get('/outcomes', { query: { patient_id: patient.id } });
+  await visit.doctor.api.get('/outcomes', {
+    query: { patient_id: patient.id },
+  });
   await press(i18n.t('record:careTeam.title'));
   await captureText('10-care-team', i18n.t('record:careTeam.lastOpened'));
   await press(i18n.t('record:careTeam.revoke'));
-  await captureText('11-care-team-revoke', i18n.t('record:careTeam.revokeConfirm'));
+  await captureText(
+    '11-care-team-revoke',
+    i18n.t('record:careTeam.revokeConfirm'),
+  );
   await press(i18n.t('record:careTeam.revokeConfirm'));
   await captureText('12-care-team-revoked', i18n.t('record:careTeam.grant'));
 });

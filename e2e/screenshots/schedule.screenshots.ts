@@ -1,4 +1,10 @@
-import { addMinutes, createVisit, signOutcome, type TestVisit, type VisitOptions } from '../../dev/testing/appointments';
+import {
+  addMinutes,
+  createVisit,
+  signOutcome,
+  type TestVisit,
+  type VisitOptions,
+} from '../../dev/testing/appointments';
 import { createDoctor, createPatient } from '../../dev/testing/users';
 import { failRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
@@ -12,26 +18,53 @@ async function createSampleVisit(
   options: VisitOptions = {},
 ): Promise<TestVisit> {
   const { patientNames, reasons } = SAMPLE_VISIT_TEXT[locale];
-  const patient = await createPatient(server, { full_name: patientNames[patientIndex] });
-  return createVisit(server, { patient, reason: reasons[patientIndex], ...options });
+  const patient = await createPatient(server, {
+    full_name: patientNames[patientIndex],
+  });
+  return createVisit(server, {
+    patient,
+    reason: reasons[patientIndex],
+    ...options,
+  });
 }
 
-function joinCall(visit: TestVisit, role: 'patient' | 'doctor'): Promise<unknown> {
-  return visit[role].api.post('/appointments/{id}/join', { path: { id: visit.appointment.id } });
+function joinCall(
+  visit: TestVisit,
+  role: 'patient' | 'doctor',
+): Promise<unknown> {
+  return visit[role].api.post('/appointments/{id}/join', {
+    path: { id: visit.appointment.id },
+  });
 }
 
 defineScenario('empty schedule', async context => {
   const { server, openApp, i18n } = context;
-  const verified = createSteps(context, await openApp({ user: await createDoctor(server) }));
-  await verified.captureText('01-empty', i18n.t('schedule:empty.upcoming.title'));
+  const verified = createSteps(
+    context,
+    await openApp({ user: await createDoctor(server) }),
+  );
+  await verified.captureText(
+    '01-empty',
+    i18n.t('schedule:empty.upcoming.title'),
+  );
   await verified.openTab(i18n.t('schedule:scopes.to_sign'));
-  await verified.captureText('02-nothing-to-sign', i18n.t('schedule:empty.to_sign.title'));
-  await verified.captureLoadingAndError('03-schedule', /\/appointments\?|schedule-counts/, async () => {});
+  await verified.captureText(
+    '02-nothing-to-sign',
+    i18n.t('schedule:empty.to_sign.title'),
+  );
+  await verified.captureLoadingAndError(
+    '03-schedule',
+    /\/appointments\?|schedule-counts/,
+    async () => {},
+  );
 
   const user = await createDoctor(server, { status: 'pending_review' });
   const unverified = createSteps(context, await openApp({ user }));
   await unverified.openTab(i18n.t('navigation:tabs.Schedule'));
-  await unverified.captureText('04-unverified', i18n.t('schedule:empty.unverified.title'));
+  await unverified.captureText(
+    '04-unverified',
+    i18n.t('schedule:empty.unverified.title'),
+  );
 });
 
 defineScenario('working day', async context => {
@@ -39,9 +72,19 @@ defineScenario('working day', async context => {
   const { patientNames } = SAMPLE_VISIT_TEXT[locale];
   const visit = await createSampleVisit(context, 0);
   const { doctor, appointment } = visit;
-  await createSampleVisit(context, 1, { doctor, startsAt: '2027-03-08T17:30:00+02:00' });
-  await createSampleVisit(context, 2, { doctor, startsAt: '2027-03-08T19:00:00+02:00', status: 'payment_submitted' });
-  await createSampleVisit(context, 3, { doctor, startsAt: '2027-03-09T15:00:00+02:00' });
+  await createSampleVisit(context, 1, {
+    doctor,
+    startsAt: '2027-03-08T17:30:00+02:00',
+  });
+  await createSampleVisit(context, 2, {
+    doctor,
+    startsAt: '2027-03-08T19:00:00+02:00',
+    status: 'payment_submitted',
+  });
+  await createSampleVisit(context, 3, {
+    doctor,
+    startsAt: '2027-03-09T15:00:00+02:00',
+  });
   await server.setClock(addMinutes(appointment.starts_at, -40));
   const page = await openApp({ user: doctor });
   const { press, setOnline, captureText } = createSteps(context, page);
@@ -52,7 +95,10 @@ defineScenario('working day', async context => {
   await press(i18n.t('schedule:visit.absence.action'));
   await captureText('09-absence', i18n.t('schedule:visit.absence.confirm'));
   await press(i18n.t('schedule:visit.absence.confirm'));
-  await captureText('10-absence-reported', i18n.t('schedule:visit.notices.absent'));
+  await captureText(
+    '10-absence-reported',
+    i18n.t('schedule:visit.notices.absent'),
+  );
 
   await server.setClock(appointment.starts_at);
   await joinCall(visit, 'patient');
@@ -62,9 +108,14 @@ defineScenario('working day', async context => {
   await captureText('07-offline', i18n.t('offline.banner'));
   await setOnline(true);
 
-  await visit.patient.api.delete('/care-team/{doctor_id}', { path: { doctor_id: doctor.id } });
+  await visit.patient.api.delete('/care-team/{doctor_id}', {
+    path: { doctor_id: doctor.id },
+  });
   await press(i18n.t('schedule:openVisit'));
-  await captureText('11-record-not-shared', i18n.t('schedule:visit.recordNotShared'));
+  await captureText(
+    '11-record-not-shared',
+    i18n.t('schedule:visit.recordNotShared'),
+  );
   await joinCall(visit, 'doctor');
   await press(i18n.t('schedule:visit.complete.action'));
   await captureText('12-complete', i18n.t('schedule:visit.complete.title'));
@@ -75,10 +126,16 @@ defineScenario('no-show', async context => {
   const visit = await createSampleVisit(context, 0);
   await server.setClock(visit.appointment.no_show_opens_at);
   await joinCall(visit, 'doctor');
-  const { press, captureText } = createSteps(context, await openApp({ user: visit.doctor }));
+  const { press, captureText } = createSteps(
+    context,
+    await openApp({ user: visit.doctor }),
+  );
 
   await press(i18n.t('schedule:openVisit'));
-  await captureText('13-patient-not-joined', i18n.t('schedule:visit.no-show.action'));
+  await captureText(
+    '13-patient-not-joined',
+    i18n.t('schedule:visit.no-show.action'),
+  );
   await press(i18n.t('schedule:visit.no-show.action'));
   await press(i18n.t('schedule:visit.no-show.confirm'));
   await captureText('14-no-show', i18n.t('schedule:visit.notices.noShow'));
@@ -86,15 +143,25 @@ defineScenario('no-show', async context => {
 
 defineScenario('outcome', async context => {
   const { server, openApp, i18n, locale } = context;
-  const { patientNames, outcome, correctedDiagnosis } = SAMPLE_VISIT_TEXT[locale];
-  const firstVisit = await createSampleVisit(context, 0, { status: 'completed' });
+  const { patientNames, outcome, correctedDiagnosis } =
+    SAMPLE_VISIT_TEXT[locale];
+  const firstVisit = await createSampleVisit(context, 0, {
+    status: 'completed',
+  });
   await signOutcome(firstVisit, outcome);
   const { patient, doctor, appointment } = firstVisit;
   const startsAt = '2027-03-10T17:00:00+02:00';
-  await createVisit(server, { patient, doctor, startsAt, reason: appointment.reason, status: 'completed' });
+  await createVisit(server, {
+    patient,
+    doctor,
+    startsAt,
+    reason: appointment.reason,
+    status: 'completed',
+  });
   const page = await openApp({ user: doctor });
   const { press, openTab, setOnline, captureText } = createSteps(context, page);
-  const fillField = (label: string, text = ''): Promise<void> => page.getByRole('textbox', { name: label }).fill(text);
+  const fillField = (label: string, text = ''): Promise<void> =>
+    page.getByRole('textbox', { name: label }).fill(text);
 
   await openTab(i18n.t('schedule:scopes.past'));
   await captureText('15-past', patientNames[0]);
@@ -103,19 +170,37 @@ defineScenario('outcome', async context => {
   await captureText('16-visit-to-sign', outcome.diagnosis);
 
   await press(i18n.t('schedule:visit.writeOutcome'));
-  await captureText('17-editor-empty', i18n.t('schedule:editor.saveStatus.empty'));
+  await captureText(
+    '17-editor-empty',
+    i18n.t('schedule:editor.saveStatus.empty'),
+  );
   await press(i18n.t('schedule:editor.preview'));
   await captureText('18-editor-invalid', i18n.t('errors:fields.required'));
 
   await fillField(i18n.t('record:outcome.diagnosis'), correctedDiagnosis);
   await press(i18n.t('schedule:editor.addMedicine'));
-  await fillField(i18n.t('schedule:editor.drug'), outcome.prescriptions[0]?.drug);
-  await fillField(i18n.t('schedule:editor.dose'), outcome.prescriptions[0]?.dose);
-  await fillField(i18n.t('schedule:editor.duration'), outcome.prescriptions[0]?.duration);
-  await captureText('19-editor-saved', i18n.t('schedule:editor.saveStatus.saved'));
+  await fillField(
+    i18n.t('schedule:editor.drug'),
+    outcome.prescriptions[0]?.drug,
+  );
+  await fillField(
+    i18n.t('schedule:editor.dose'),
+    outcome.prescriptions[0]?.dose,
+  );
+  await fillField(
+    i18n.t('schedule:editor.duration'),
+    outcome.prescriptions[0]?.duration,
+  );
+  await captureText(
+    '19-editor-saved',
+    i18n.t('schedule:editor.saveStatus.saved'),
+  );
   await setOnline(false);
   await fillField(i18n.t('record:outcome.advice'), outcome.advice);
-  await captureText('20-editor-offline', i18n.t('schedule:editor.saveStatus.local'));
+  await captureText(
+    '20-editor-offline',
+    i18n.t('schedule:editor.saveStatus.local'),
+  );
   await setOnline(true);
 
   await press(i18n.t('schedule:editor.preview'));
@@ -129,7 +214,10 @@ defineScenario('outcome', async context => {
   await captureText('23-signed', i18n.t('schedule:visit.writeCorrection'));
 
   await press(i18n.t('schedule:visit.writeCorrection'));
-  await captureText('24-correction', i18n.t('schedule:editor.correctionNotice'));
+  await captureText(
+    '24-correction',
+    i18n.t('schedule:editor.correctionNotice'),
+  );
 });
 
 defineScenario('outcome signed on another device', async context => {

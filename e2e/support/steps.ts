@@ -8,22 +8,41 @@ export interface Steps {
   openTab: (name: string) => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Scrolls `visibleText` into view once it shows, and captures the state. */
-  captureText: (stateName: string, visibleText: string | RegExp) => Promise<void>;
+  captureText: (
+    stateName: string,
+    visibleText: string | RegExp,
+  ) => Promise<void>;
   /** Captures `<prefix>-loading` and `<prefix>-error`, with `open` leading to the screen each time. */
-  captureLoadingAndError: (prefix: string, route: RegExp, open: () => Promise<void>) => Promise<void>;
+  captureLoadingAndError: (
+    prefix: string,
+    route: RegExp,
+    open: () => Promise<void>,
+  ) => Promise<void>;
 }
 
 /** Binds the common steps of a scenario to `page`. */
-export function createSteps({ capture, i18n }: ScenarioContext, page: Page): Steps {
-  async function captureText(stateName: string, visibleText: string | RegExp): Promise<void> {
-    await page.getByText(visibleText).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+export function createSteps(
+  { capture, i18n }: ScenarioContext,
+  page: Page,
+): Steps {
+  async function captureText(
+    stateName: string,
+    visibleText: string | RegExp,
+  ): Promise<void> {
+    await page
+      .getByText(visibleText)
+      .filter({ visible: true })
+      .last()
+      .scrollIntoViewIfNeeded();
     await capture(page, stateName);
   }
 
   /** Restarts without the offline cache, which would otherwise supply the data. */
   async function restartWithoutCache(): Promise<void> {
     await page.evaluate(() =>
-      addEventListener('pagehide', () => sessionStorage.removeItem('storage:user.queryCache')),
+      addEventListener('pagehide', () =>
+        sessionStorage.removeItem('storage:user.queryCache'),
+      ),
     );
     await page.reload();
   }
@@ -31,7 +50,11 @@ export function createSteps({ capture, i18n }: ScenarioContext, page: Page): Ste
   return {
     press: name => page.getByRole('button', { name }).last().click(),
     openTab: name => page.getByRole('tab', { name }).click(),
-    setOnline: isOnline => page.evaluate(value => window.preview.connectivity.setOnline(value), isOnline),
+    setOnline: isOnline =>
+      page.evaluate(
+        value => window.preview.connectivity.setOnline(value),
+        isOnline,
+      ),
     captureText,
     async captureLoadingAndError(prefix, route, open) {
       await stallRequests(page, route);
@@ -43,11 +66,13 @@ export function createSteps({ capture, i18n }: ScenarioContext, page: Page): Ste
       await failRequests(page, route);
       await restartWithoutCache();
       await open();
-      await captureText(`${prefix}-error`, i18n.t('errors:codes.internal_error'));
+      await captureText(
+        `${prefix}-error`,
+        i18n.t('errors:codes.internal_error'),
+      );
 
       await page.unroute(route);
       await restartWithoutCache();
     },
   };
 }
-

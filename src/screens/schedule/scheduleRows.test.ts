@@ -5,7 +5,10 @@ type Appointment = Schemas['Appointment'];
 
 const NOW = Date.parse('2027-03-08T16:00:00+02:00');
 
-function buildAppointment(wallClockStart: string, overrides: Partial<Appointment> = {}): Appointment {
+function buildAppointment(
+  wallClockStart: string,
+  overrides: Partial<Appointment> = {},
+): Appointment {
   const startsAt = `${wallClockStart}:00+02:00`;
   return {
     status: 'confirmed',
@@ -18,7 +21,9 @@ function buildAppointment(wallClockStart: string, overrides: Partial<Appointment
 }
 
 function describeRows(...appointments: Appointment[]): (string | null)[] {
-  return buildScheduleRows(appointments, NOW).map(row => (row.isFeatured ? 'featured' : row.heading));
+  return buildScheduleRows(appointments, NOW).map(row =>
+    row.isFeatured ? 'featured' : row.heading,
+  );
 }
 
 test("features today's next visit and heads the rest by day", () => {
@@ -33,10 +38,12 @@ test("features today's next visit and heads the rest by day", () => {
 });
 
 test('features every visit that can be joined now', () => {
-  expect(describeRows(buildAppointment('2027-03-08T15:45'), buildAppointment('2027-03-08T16:00'))).toEqual([
-    'featured',
-    'featured',
-  ]);
+  expect(
+    describeRows(
+      buildAppointment('2027-03-08T15:45'),
+      buildAppointment('2027-03-08T16:00'),
+    ),
+  ).toEqual(['featured', 'featured']);
 });
 
 test('does not feature a visit on a later day', () => {
@@ -44,5 +51,9 @@ test('does not feature a visit on a later day', () => {
 });
 
 test('does not feature a visit that the doctor cannot attend', () => {
-  expect(describeRows(buildAppointment('2027-03-08T17:00', { is_doctor_absent: true }))).toEqual(['day']);
+  expect(
+    describeRows(
+      buildAppointment('2027-03-08T17:00', { is_doctor_absent: true }),
+    ),
+  ).toEqual(['day']);
 });
