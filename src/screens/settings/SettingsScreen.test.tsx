@@ -32,7 +32,7 @@ async function chooseLanguage(
 async function openDeletion(user: TestUser): Promise<void> {
   await renderApp(server, { user });
   await openTab('Settings');
-  await pressButton('Delete account');
+  await pressButton(/Delete account/);
 }
 
 async function confirmDeletion(): Promise<void> {
@@ -99,7 +99,7 @@ test("exports the patient's data as one JSON file", async () => {
   });
   await openTab('Settings');
 
-  await pressButton('Export my data');
+  await pressButton(/Export my data/);
 
   await waitFor(() => expect(sharing.shareJsonFile).toHaveBeenCalled());
   expect(

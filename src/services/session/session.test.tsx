@@ -38,7 +38,7 @@ async function createClientOfApp(services: FakeServices): Promise<ApiClient> {
 
 async function signOutThroughSettings(): Promise<void> {
   await openTab('Settings');
-  await pressButton('Sign out');
+  await pressButton(/Sign out/);
   await pressButton('Yes, sign out');
   await screen.findByText('Continue with Google');
 }
