@@ -1,4 +1,4 @@
-import type { UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { Schemas } from '../../services/api/types';
 import { normalizeDigits } from '../../utils/digits';
@@ -65,7 +65,7 @@ export function hasReviewedChange(
 export function convertToFormValues(
   saved: Schemas['CredentialsDraft'],
   formatDigits: (text: string) => string,
-): Partial<CredentialsValues> {
+): DefaultValues<CredentialsValues> {
   return {
     full_name_ar: saved.full_name_ar ?? '',
     full_name_en: saved.full_name_en ?? '',
