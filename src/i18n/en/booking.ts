@@ -1,7 +1,7 @@
 export const booking = {
   title: 'Confirm booking',
   offline: 'You’re offline. You can confirm once you reconnect.',
-  when: 'When',
+  when: 'Cairo time',
   visitLength: 'Video visit',
   fee: 'Fee',
   reason: {

@@ -17,7 +17,7 @@ export const doctors = {
   empty: {
     specialtyTitle: 'No doctors in this specialty yet.',
     specialtyMessage:
-      'A general practitioner can help, or tell you who to see.',
+      'A doctor in another specialty may be able to help, or tell you who to see.',
     searchTitle: 'No doctors match',
     searchMessage: 'Try another spelling, or fewer filters.',
     directoryTitle: 'No doctors yet',
