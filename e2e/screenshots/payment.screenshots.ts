@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import {
   addMinutes,
@@ -91,14 +91,13 @@ defineScenario('transfer', async context => {
   ).scrollIntoViewIfNeeded();
   await capture(page, 'upload-failed');
 
-  const { promise: uploadGate, resolve: openUploadGate } =
-    Promise.withResolvers<void>();
   await page.unroute(UPLOADS);
-  await page.route(UPLOADS, route => uploadGate.then(() => route.continue()));
+  const stalledUploads: Route[] = [];
+  await page.route(UPLOADS, route => stalledUploads.push(route));
   await clickButton(page, t('actions.retry'));
   await waitForText(page, t('payment:receipt.uploading'));
   await capture(page, 'uploading');
-  openUploadGate();
+  await Promise.all(stalledUploads.map(route => route.continue()));
 
   await findControl(
     page,
@@ -114,6 +113,7 @@ defineScenario('transfer', async context => {
   await capture(page, 'viewer');
   await clickButton(page, t('actions.close'));
 
+  await page.unroute(UPLOADS);
   await sendReceipt(page, t);
   await capture(page, 'result-submitted');
 
