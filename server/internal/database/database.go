@@ -114,11 +114,14 @@ func (db *DB) Pool() *sql.DB {
 	return db.pool
 }
 
-// OpenConnection opens a connection outside the pool. The caller closes it.
-func (db *DB) OpenConnection(ctx context.Context) (*pgx.Conn, error) {
-	connection, err := pgx.ConnectConfig(ctx, db.connectionConfig)
+// OpenConnection opens a connection outside the pool, which pg_stat_activity
+// lists under applicationName. The caller closes it.
+func (db *DB) OpenConnection(ctx context.Context, applicationName string) (*pgx.Conn, error) {
+	connectionConfig := db.connectionConfig.Copy()
+	connectionConfig.RuntimeParams["application_name"] = applicationName
+	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
 	if err != nil {
-		return nil, fmt.Errorf("open dedicated connection: %w", err)
+		return nil, fmt.Errorf("open connection %s: %w", applicationName, err)
 	}
 	return connection, nil
 }

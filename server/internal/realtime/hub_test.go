@@ -110,11 +110,11 @@ func TestStoppingNodeSendsItsQueuedEvents(t *testing.T) {
 	assert.Equal(t, 1, servertest.WaitForEvent[int](socket, sampleEvent))
 }
 
-// terminateConnections ends the test database's connections whose last statement matches pattern.
-func terminateConnections(t *testing.T, s *servertest.Server, pattern string) {
+// terminateConnections ends the test database's connections with the given application name.
+func terminateConnections(t *testing.T, s *servertest.Server, applicationName string) {
 	t.Helper()
 	result := s.Autocommit().Exec(
-		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE ?", pattern)
+		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = ?", applicationName)
 	require.NoError(t, result.Error)
 	require.Positive(t, result.RowsAffected)
 }
@@ -124,7 +124,7 @@ func TestNodeDropsItsSocketsAfterItsListenerReconnects(t *testing.T) {
 	s := servertest.New(t)
 	socket := s.NewUser(auth.RoleNone).ConnectSocket()
 
-	terminateConnections(t, s, "LISTEN realtime_commands")
+	terminateConnections(t, s, "tammeni_relay_listener")
 
 	assert.False(t, socket.WaitForDisconnect())
 }
@@ -136,7 +136,7 @@ func TestEventIsResentAfterTheSendConnectionFails(t *testing.T) {
 	socket := user.WithNode(s.StartNode()).ConnectSocket()
 	s.Services.Hub.Publish(realtime.ToUsers(user.UserID), "sample:first", 1)
 	servertest.WaitForEvent[int](socket, "sample:first")
-	terminateConnections(t, s, "SELECT pg_notify(%AS frame")
+	terminateConnections(t, s, "tammeni_relay_sender")
 
 	s.Services.Hub.Publish(realtime.ToUsers(user.UserID), sampleEvent, 2)
 

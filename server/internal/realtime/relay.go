@@ -143,7 +143,7 @@ func (r *relay) sendBatch(batch []*command) error {
 	ctx, cancel := context.WithTimeout(context.Background(), statementTimeout)
 	defer cancel()
 	if r.sendConnection == nil {
-		if r.sendConnection, err = r.db.OpenConnection(ctx); err != nil {
+		if r.sendConnection, err = r.db.OpenConnection(ctx, "tammeni_relay_sender"); err != nil {
 			return err
 		}
 	}
@@ -163,7 +163,7 @@ func (r *relay) closeSendConnection() {
 }
 
 func (r *relay) openListener(ctx context.Context) (*pgx.Conn, error) {
-	listener, err := r.db.OpenConnection(ctx)
+	listener, err := r.db.OpenConnection(ctx, "tammeni_relay_listener")
 	if err != nil {
 		return nil, err
 	}

@@ -34,12 +34,13 @@ type Client struct {
 
 	t      testing.TB
 	server *Server
+	url    string
 	header http.Header
 }
 
 // Anonymous returns a client without a session.
 func (s *Server) Anonymous() *Client {
-	return &Client{t: s.t, server: s, header: http.Header{}}
+	return &Client{t: s.t, server: s, url: s.URL, header: http.Header{}}
 }
 
 // WithHeader returns a copy of the client that also sends the given header.
@@ -53,7 +54,14 @@ func (c *Client) WithHeader(name, value string) *Client {
 // WithNode returns a copy of the client that calls node.
 func (c *Client) WithNode(node *Server) *Client {
 	copied := *c
-	copied.server = node
+	copied.server, copied.url = node, node.URL
+	return &copied
+}
+
+// WithURL returns a copy of the client that calls the server process at url.
+func (c *Client) WithURL(url string) *Client {
+	copied := *c
+	copied.url = url
 	return &copied
 }
 
@@ -129,7 +137,7 @@ func (c *Client) buildRequest(method, path string, body any) (*http.Request, err
 		}
 		reader = bytes.NewReader(encoded)
 	}
-	request, err := http.NewRequestWithContext(c.t.Context(), method, c.server.URL+path, reader)
+	request, err := http.NewRequestWithContext(c.t.Context(), method, c.url+path, reader)
 	if err != nil {
 		return nil, err
 	}
@@ -150,10 +158,12 @@ func validateResponse(request *http.Request, response *Response) error {
 	}
 	route, pathParams, err := router.FindRoute(request)
 	if err != nil {
-		if response.Status == http.StatusNotFound {
-			return nil
+		// The only valid answer outside the contract's routes is an error.
+		var body any
+		if err := json.Unmarshal(response.Body, &body); err != nil {
+			return err
 		}
-		return err
+		return contract.MustGetSchema("Error").Validate(body)
 	}
 	return openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, PathParams: pathParams, Route: route},

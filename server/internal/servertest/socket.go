@@ -55,7 +55,7 @@ func (c *Client) ConnectSocket() *Socket {
 // TryConnectSocket is ConnectSocket that returns the server's refusal, if there is one.
 func (c *Client) TryConnectSocket() (*Socket, *api.Error) {
 	c.t.Helper()
-	address := "ws" + strings.TrimPrefix(c.server.URL, "http") + "/socket.io/?EIO=4&transport=websocket"
+	address := "ws" + strings.TrimPrefix(c.url, "http") + "/socket.io/?EIO=4&transport=websocket"
 	connection, response, err := websocket.DefaultDialer.DialContext(c.t.Context(), address, c.header)
 	require.NoError(c.t, err)
 	require.NoError(c.t, response.Body.Close())
