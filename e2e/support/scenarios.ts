@@ -14,7 +14,8 @@ export const SCREENSHOT_DIRECTORY = path.resolve('screenshots');
 const LOCALES: Locale[] = ['en', 'ar'];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const VIEWPORTS = [{ width: 320, height: 640 }, PHONE_VIEWPORT];
-const LAYOUT_DELAY_MS = 150;
+// A change of size or theme takes one frame to be reported and more to be rendered.
+const SETTLE_FRAME_COUNT = 5;
 
 export interface ScenarioContext {
   server: DevServer;
@@ -65,8 +66,7 @@ async function captureState(page: Page, state: State): Promise<void> {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      // Layout and theme changes have no event that marks their last render.
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await waitForFrames(page, SETTLE_FRAME_COUNT);
       const variant = `${locale}-${colorScheme}-${viewport.width}`;
       await page.screenshot({
         path: path.join(
@@ -79,6 +79,15 @@ async function captureState(page: Page, state: State): Promise<void> {
     }
   }
   expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
+}
+
+async function waitForFrames(page: Page, frameCount: number): Promise<void> {
+  await page.evaluate(async count => {
+    for (let index = 0; index < count; index += 1) {
+      await new Promise(resolve => requestAnimationFrame(resolve));
+      await new Promise(resolve => setTimeout(resolve, 10));
+    }
+  }, frameCount);
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
