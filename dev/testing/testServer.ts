@@ -11,6 +11,8 @@ export function setUpTestServer(options?: DevServerOptions): DevServer {
   const server = {} as DevServer;
 
   beforeEach(async () => {
+    // Replies and socket events arrive outside `act`, as they do on a phone.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     Object.assign(server, await startDevServer(options));
   });
   afterEach(async () => {
