@@ -14,14 +14,15 @@ var pageFiles embed.FS
 
 type pageData struct {
 	Locale       api.Locale
+	Direction    string
 	SupportEmail string
 }
 
 // renderPage returns pages/<name>.<locale>.html inside the layout. The default locale is Arabic.
 func renderPage(name string, locale *api.Locale, supportEmail string) (*bytes.Buffer, error) {
-	data := pageData{Locale: api.LocaleAr, SupportEmail: supportEmail}
-	if locale != nil {
-		data.Locale = *locale
+	data := pageData{Locale: api.LocaleAr, Direction: "rtl", SupportEmail: supportEmail}
+	if locale != nil && *locale == api.LocaleEn {
+		data.Locale, data.Direction = api.LocaleEn, "ltr"
 	}
 	page, err := template.ParseFS(pageFiles, "pages/layout.html", fmt.Sprintf("pages/%s.%s.html", name, data.Locale))
 	if err != nil {

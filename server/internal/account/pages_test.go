@@ -30,7 +30,7 @@ func TestPagesArePublicInBothLanguages(t *testing.T) {
 
 func TestArabicPageRunsRightToLeft(t *testing.T) {
 	t.Parallel()
-	assert.Contains(t, getPage(servertest.New(t), "/privacy?locale=ar"), `<html lang="ar" dir='rtl'>`)
+	assert.Contains(t, getPage(servertest.New(t), "/privacy?locale=ar"), `<html lang="ar" dir="rtl">`)
 }
 
 func TestPageShowsTheSupportAddress(t *testing.T) {

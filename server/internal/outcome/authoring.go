@@ -168,10 +168,15 @@ func (s *Service) saveRow(tx *database.Tx, row outcomeRow, author doctor.Doctor,
 }
 
 func (s *Service) addIdentities(tx *database.Tx, plaintext content, author doctor.Doctor, patientID uuid.UUID) (content, error) {
-	profile, err := s.patients.Get(tx, patientID)
+	// The lock keeps an autosave from writing a draft after the account's deletion removed it.
+	err := s.patients.Lock(tx, patientID)
 	if apperror.HasCode(err, api.ErrorCodeProfileRequired) {
 		return content{}, apperror.New(api.ErrorCodeOutcomeNotAllowed, "the patient's account is deleted")
 	}
+	if err != nil {
+		return content{}, err
+	}
+	profile, err := s.patients.Get(tx, patientID)
 	if err != nil {
 		return content{}, err
 	}

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{.Locale}}" dir='{{if eq .Locale "ar"}}rtl{{else}}ltr{{end}}'>
+<html lang="{{.Locale}}" dir="{{.Direction}}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -12,7 +12,9 @@
         margin: 0;
         background: light-dark(#ffffff, #0e1b1c);
         color: light-dark(#14302f, #e8f2f1);
-        font: 1.0625rem/1.75 system-ui, sans-serif;
+        font:
+          1.0625rem/1.75 system-ui,
+          sans-serif;
       }
       header {
         background: #0a7476;
@@ -42,6 +44,10 @@
       main a,
       h2 {
         color: light-dark(#0a7476, #5fd0cf);
+      }
+      h1 {
+        font-size: 1.625rem;
+        line-height: 1.4;
       }
       h2 {
         margin: 2rem 0 0.25rem;
