@@ -186,7 +186,7 @@ export class FakePeerConnection implements PeerConnection {
   }
 
   async getStats(): Promise<StatsReport> {
-    this.packetCount += 25;
+    this.packetCount += this.webRtc.network === 'offline' ? 0 : 25;
     return new Map<string, StatsEntry>([
       ['transport', { type: 'transport', selectedCandidatePairId: 'pair' }],
       ['pair', { type: 'candidate-pair', ...PAIR_STATS[this.webRtc.network] }],

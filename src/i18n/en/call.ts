@@ -130,6 +130,10 @@ export const call = {
       title: 'You joined from another device',
       message: 'The call continues there.',
     },
+    superseded: {
+      title: 'Call ended',
+      message: 'This call ended when you joined another one.',
+    },
     visitClosed: {
       title: 'This visit has ended',
       message: 'Open the appointment to see what comes next.',

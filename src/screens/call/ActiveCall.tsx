@@ -42,6 +42,7 @@ export function ActiveCall({
     remoteStream !== null &&
     !state.isAudioOnly &&
     state.remoteMedia?.video_state === 'active';
+  const hasSelfView = state.localMedia.video_state === 'active';
 
   useEffect(() => {
     if (isConnected) {
@@ -70,7 +71,7 @@ export function ActiveCall({
         {!hasRemoteVideo && (
           <CallStatusPanel appointment={appointment} state={state} />
         )}
-        {!settings.isCameraOff && !state.isAudioOnly && (
+        {hasSelfView && (
           <SelfView
             camera={state.camera}
             onFlip={() =>

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -14,7 +14,8 @@ import {
   type CallSettings,
   isFinalStatus,
 } from '../../services/call/types';
-import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
+import { darkColors } from '../../styles/colors';
+import { ColorSchemeContext } from '../../styles/theme';
 import { ActiveCall } from './ActiveCall';
 import { EndedCall } from './EndedCall';
 import { useOtherSide } from './otherSide';
@@ -23,7 +24,6 @@ import { useCallSession } from './useCallSession';
 export function CallScreen({
   route: { params },
 }: ScreenProps<'Call'>): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('call');
   const [attemptCount, setAttemptCount] = useState(1);
   const [settings, setSettings] = useState<CallSettings>({
@@ -118,6 +118,6 @@ function CallContent({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.callBackground },
-}));
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: darkColors.surface },
+});

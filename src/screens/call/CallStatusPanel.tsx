@@ -12,7 +12,7 @@ import { SECOND_MS } from '../../utils/time';
 import { OtherSideAvatar, useOtherSide } from './otherSide';
 import { useDeviceNow } from './useDeviceNow';
 
-const AVATAR_SIZE = 88;
+const AVATAR_SIZE = 80;
 
 const REMOTE_VIDEO_KEYS = {
   disabled: 'cameraOff',
@@ -41,9 +41,11 @@ export function CallStatusPanel({
   const { title, hint, isBusy } = useStatusText(appointment, state);
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
-      <View style={styles.halo}>
-        <OtherSideAvatar appointment={appointment} size={AVATAR_SIZE} />
-      </View>
+      {!state.isAudioOnlySuggested && (
+        <View style={styles.halo}>
+          <OtherSideAvatar appointment={appointment} size={AVATAR_SIZE} />
+        </View>
+      )}
       <Text aria-live="polite" variant="title" color="onCall" align="center">
         {title}
       </Text>

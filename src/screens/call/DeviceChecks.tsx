@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { Icon, type IconName } from '../../components/Icon';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
+import { useIsOnline } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useConnectionCheck } from '../../services/api/calls';
 import type { CameraState } from '../../services/call/types';
@@ -54,7 +55,8 @@ export function DeviceChecks({
   const { t } = useTranslation('call');
   const { connectivity } = useServices();
   const { data, isError, isFetching, refetch } = useConnectionCheck();
-  const rating = isError || isFetching ? undefined : data;
+  const isOnline = useIsOnline();
+  const rating = isError || isFetching || !isOnline ? undefined : data;
 
   useEffect(
     () => connectivity.subscribe(() => void refetch({ cancelRefetch: false })),
@@ -99,7 +101,7 @@ export function DeviceChecks({
           />
         )}
       </Card>
-      {(rating === 'poor' || (isError && !isFetching)) && (
+      {(rating === 'poor' || (isError && !isFetching && isOnline)) && (
         <Notice
           tone="warning"
           message={

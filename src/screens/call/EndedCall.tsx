@@ -19,10 +19,17 @@ const APPEARANCES: Record<FinalCallStatus, { icon: IconName; tone: Tone }> = {
   hungUp: { icon: 'call-outline', tone: 'primary' },
   visitClosed: { icon: 'calendar-outline', tone: 'primary' },
   replaced: { icon: 'phone-portrait-outline', tone: 'info' },
+  superseded: { icon: 'swap-horizontal-outline', tone: 'info' },
   dropped: { icon: 'cloud-offline-outline', tone: 'warning' },
   joinFailed: { icon: 'alert-circle-outline', tone: 'danger' },
   microphoneFailed: { icon: 'mic-off-outline', tone: 'danger' },
 };
+
+const FAILURES: FinalCallStatus[] = [
+  'dropped',
+  'joinFailed',
+  'microphoneFailed',
+];
 
 interface EndedCallProps {
   appointment: Schemas['Appointment'];
@@ -46,8 +53,7 @@ export function EndedCall({
   const now = useServerNow();
   const isRejoinOffered =
     getJoinState(appointment, now) === 'open' && status !== 'visitClosed';
-  const isRejoinPrimary =
-    isRejoinOffered && status !== 'hungUp' && status !== 'replaced';
+  const isRejoinPrimary = isRejoinOffered && FAILURES.includes(status);
 
   const getText = (): { title: string; message: string } => {
     if (status === 'joinFailed') {

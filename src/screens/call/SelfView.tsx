@@ -9,7 +9,7 @@ import type { CameraState } from '../../services/call/types';
 import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 
-const SCREEN_HEIGHT_FRACTION = 0.17;
+const SCREEN_WIDTH_FRACTION = 0.25;
 
 interface SelfViewProps {
   camera: CameraState;
@@ -21,12 +21,12 @@ export function SelfView({ camera, onFlip }: SelfViewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('call');
   const { VideoView } = useServices().call;
-  const { height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return (
     <Touchable
       aria-label={t('controls.flipCamera')}
       onPress={() => onFlip()}
-      style={[styles.frame, { height: height * SCREEN_HEIGHT_FRACTION }]}
+      style={[styles.frame, { width: width * SCREEN_WIDTH_FRACTION }]}
     >
       {camera.status === 'open' && (
         <VideoView

@@ -15,11 +15,18 @@ export function createCallService({
   VideoView,
 }: CallPlatform): CallService {
   const camera = new Camera(webRtc);
+  let latestSession: WebRtcCallSession | null = null;
   return {
     VideoView,
     openCamera: (facing, listener) => camera.open(facing, listener),
     requestHeadsetAccess: () => audioSession.requestHeadsetAccess(),
-    startCall: options =>
-      new WebRtcCallSession({ webRtc, camera, audioSession }, options),
+    startCall(options) {
+      latestSession?.finish('superseded');
+      latestSession = new WebRtcCallSession(
+        { webRtc, camera, audioSession },
+        options,
+      );
+      return latestSession;
+    },
   };
 }

@@ -8,6 +8,9 @@ import {
 } from './qualityMonitor';
 import { StatsSampler } from './statsSampler';
 
+// ICE itself takes over 5 seconds to report a dead path.
+const SILENT_SAMPLE_COUNT_FOR_RESTART = 2;
+
 export interface MediaConnectionOptions extends NegotiatorOptions {
   isOfferer: boolean;
   remoteConnectionId: string;
@@ -23,7 +26,7 @@ export class MediaConnection {
 
   private readonly sampleTimer: ReturnType<typeof setInterval>;
   private sampler = new StatsSampler();
-  private isReceiving = true;
+  private silentSampleCount = 0;
 
   constructor(private readonly options: MediaConnectionOptions) {
     const Side = options.isOfferer ? Offerer : Answerer;
@@ -41,7 +44,7 @@ export class MediaConnection {
 
   /** A socket that reconnects may be on a new network, so media that has stopped moves at once. */
   restartIfStalled(): void {
-    if (!this.negotiator.isConnected || !this.isReceiving) {
+    if (!this.negotiator.isConnected || this.silentSampleCount > 0) {
       this.negotiator.restart();
     }
   }
@@ -69,7 +72,12 @@ export class MediaConnection {
     }
     const sample = this.sampler.createSample(report);
     if (sample) {
-      this.isReceiving = sample.isReceiving;
+      this.silentSampleCount = sample.isReceiving
+        ? 0
+        : this.silentSampleCount + 1;
+      if (this.silentSampleCount === SILENT_SAMPLE_COUNT_FOR_RESTART) {
+        this.negotiator.restart();
+      }
       this.monitor.addSample(sample, this.options.getVideoActivity());
       this.options.onChange();
     }

@@ -1,7 +1,11 @@
 import type { QualitySample } from './quality';
 import { QualityMonitor } from './qualityMonitor';
 
-const GOOD: QualitySample = { roundTripMs: 50, bitrate: 900_000, isReceiving: true };
+const GOOD: QualitySample = {
+  roundTripMs: 50,
+  bitrate: 900_000,
+  isReceiving: true,
+};
 const POOR: QualitySample = { ...GOOD, roundTripMs: 700 };
 const NARROW: QualitySample = { ...GOOD, bitrate: 70_000 };
 const CONGESTED: QualitySample = { ...GOOD, bitrate: 30_000, lossRatio: 0.5 };
@@ -9,10 +13,13 @@ const CONGESTED: QualitySample = { ...GOOD, bitrate: 30_000, lossRatio: 0.5 };
 let monitor: QualityMonitor;
 
 function addSamples(samples: QualitySample[], hasLocalVideo = true) {
-  samples.forEach(sample => monitor.addSample(sample, { hasLocalVideo, isRemoteVideoSuspended: false }));
+  samples.forEach(sample =>
+    monitor.addSample(sample, { hasLocalVideo, isRemoteVideoSuspended: false }),
+  );
 }
 
-const repeatSample = (sample: QualitySample, count: number) => Array<QualitySample>(count).fill(sample);
+const repeatSample = (sample: QualitySample, count: number) =>
+  Array<QualitySample>(count).fill(sample);
 
 function countSuspendedSamples() {
   let count = 0;
@@ -68,7 +75,10 @@ test('leaves the bandwidth estimate out of the rating without video', () => {
 });
 
 test('rates the call poor while the other side’s video is suspended', () => {
-  monitor.addSample(GOOD, { hasLocalVideo: true, isRemoteVideoSuspended: true });
+  monitor.addSample(GOOD, {
+    hasLocalVideo: true,
+    isRemoteVideoSuspended: true,
+  });
 
   expect(monitor.rating).toBe('poor');
 });

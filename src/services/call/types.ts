@@ -20,6 +20,7 @@ const FINAL_STATUSES = [
   'hungUp',
   'dropped',
   'replaced',
+  'superseded',
   'visitClosed',
   'joinFailed',
   'microphoneFailed',
@@ -112,6 +113,7 @@ export interface CallService {
   ): () => void;
   /** Asks for access to Bluetooth headsets where the system requires it. Calls work without it. */
   requestHeadsetAccess(): Promise<void>;
+  /** Ends any call that is running, so that one patient never hears another's visit. */
   startCall(options: CallOptions): CallSession;
 }
 

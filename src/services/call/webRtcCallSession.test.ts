@@ -189,6 +189,16 @@ describe('during a call', () => {
     expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
   });
 
+  test('restarts ICE when packets stop, before the connection reports it', async () => {
+    patientDevice.webRtc.network = 'offline';
+
+    await advanceSeconds(2);
+
+    expect(patientDevice.webRtc.connections[0]?.completedNegotiationCount).toBe(
+      2,
+    );
+  });
+
   test('drops the call at 60 seconds, whatever was retried meanwhile', async () => {
     setNetwork('offline');
     await advanceSeconds(30);
@@ -243,6 +253,18 @@ describe('during a call', () => {
       'connected',
       'connected',
     ]);
+  });
+
+  test('ends when the same device starts another call', async () => {
+    const [otherSocket] = FakeCallSocket.createPair();
+
+    doctorDevice.startCall('doctor', {
+      socket: otherSocket,
+      requestAccess: async () => otherSocket.join(),
+    });
+    await advanceSeconds(0);
+
+    expect([doctor, patient].map(getStatus)).toEqual(['superseded', 'waiting']);
   });
 
   test('ends when the visit is closed', async () => {

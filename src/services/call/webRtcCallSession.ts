@@ -118,7 +118,7 @@ export class WebRtcCallSession implements CallSession {
     this.update();
   }
 
-  private finish(status: FinalCallStatus): void {
+  finish(status: FinalCallStatus): void {
     if (this.finalStatus) {
       return;
     }
