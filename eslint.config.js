@@ -121,6 +121,11 @@ module.exports = defineConfig(
     },
   },
   {
+    // A translation key such as `left` is not a style.
+    files: ['src/i18n/{ar,en}/*.ts'],
+    rules: { 'no-restricted-syntax': 'off' },
+  },
+  {
     files: ['index.js', 'src/native/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

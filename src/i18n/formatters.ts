@@ -120,7 +120,7 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
         time: formatTime(instant),
       }),
     formatInlineDateTime: (instant, now) =>
-      t('time.dayAndTime', {
+      t('time.inlineDayAndTime', {
         day: findRelativeDay(instant, now)?.toLowerCase() ?? formatDay(instant),
         time: formatTime(instant),
       }),

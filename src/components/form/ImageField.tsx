@@ -82,7 +82,7 @@ export function ImageField<Values extends FieldValues, Output>({
       label={isLabelHidden ? undefined : label}
       hint={hint}
       isOptional={isOptional}
-      error={isUploading ? undefined : fieldState.error}
+      error={isUploading || failure ? undefined : fieldState.error}
     >
       {isUploading && (
         <View style={styles.dropZone}>

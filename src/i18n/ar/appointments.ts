@@ -23,6 +23,7 @@ export const appointments = {
     when: 'الموعد',
     startsIn: 'يبدأ بعد',
     heldFor: 'محجوز لمدة',
+    needsChange: 'يحتاج تغييرًا',
     fee: 'سعر الكشف',
     reference: 'الرقم المرجعي',
     reason: 'سبب الكشف',
@@ -49,12 +50,12 @@ export const appointments = {
     paymentDue: {
       title: 'موعدك محجوز',
       message:
-        'حوّل {{fee}} وأرسل الإيصال. آخر موعد {{deadline}}، وبعده يُلغى الحجز.',
+        'حوّل {{fee}} وأرسل الإيصال. المهلة حتى {{deadline}}، وبعدها يُلغى الحجز.',
     },
     paymentRejected: {
       title: 'نحتاج إيصالًا جديدًا',
       message:
-        'أرسله لتحتفظ بموعدك، وآخر مهلة {{deadline}}. لم نتمكن من تأكيد الإيصال السابق: {{reason}}',
+        'أرسله لتحتفظ بموعدك، والمهلة حتى {{deadline}}. لم نتمكن من تأكيد الإيصال السابق: {{reason}}',
     },
     inReview: {
       title: 'نراجع تحويلك',

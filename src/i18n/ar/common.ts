@@ -72,6 +72,7 @@ export const common = {
     tomorrow: 'غدًا',
     yesterday: 'أمس',
     dayAndTime: '{{day}}، {{time}}',
+    inlineDayAndTime: '{{day}} الساعة {{time}}',
     justNow: 'الآن',
     ago: 'منذ {{duration}}',
     cairoTime: 'بتوقيت القاهرة',

@@ -23,6 +23,7 @@ export const appointments = {
     when: 'When',
     startsIn: 'Starts in',
     heldFor: 'Held for',
+    needsChange: 'Needs a change',
     fee: 'Fee',
     reference: 'Reference',
     reason: 'Reason for the visit',

@@ -74,6 +74,7 @@ export const common = {
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
     dayAndTime: '{{day}}, {{time}}',
+    inlineDayAndTime: '{{day}}, {{time}}',
     justNow: 'Just now',
     ago: '{{duration}} ago',
     cairoTime: 'Cairo time',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppointmentStatusBadge } from '../../components/AppointmentStatusBadge';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
@@ -12,7 +11,12 @@ import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { toEpochMs } from '../../utils/time';
-import { getAppointmentStage, isAwaitingVisit } from './appointmentStage';
+import {
+  getAppointmentStage,
+  isAwaitingVisit,
+  needsRefundDestination,
+} from './appointmentStage';
+import { StageBadge } from './StageBadge';
 import { useNextAction } from './useNextAction';
 
 interface AppointmentCardProps {
@@ -45,11 +49,7 @@ export const AppointmentCard = memo(function AppointmentCard({
     <Card isHighlighted={stage === 'doctorWaiting'}>
       <DoctorSummary
         doctor={doctor}
-        trailing={
-          <AppointmentStatusBadge
-            status={stage === 'expired' ? stage : appointment.status}
-          />
-        }
+        trailing={<StageBadge appointment={appointment} now={now} />}
       />
       <Divider />
       <InfoRow
@@ -78,7 +78,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           value={formatMoney(refund.amount_egp)}
         />
       )}
-      {refund?.status === 'due' && !refund.destination && (
+      {needsRefundDestination(appointment) && (
         <Notice tone="warning" message={t('refund.needsDestination')} />
       )}
       {stage === 'doctorWaiting' && (

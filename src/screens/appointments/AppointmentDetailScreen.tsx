@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppointmentStatusBadge } from '../../components/AppointmentStatusBadge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -16,13 +15,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
 import { useAppointment } from '../../services/api/appointments';
 import type { Schemas } from '../../services/api/types';
-import { isHoldExpired } from '../../utils/appointment';
 import { SECOND_MS } from '../../utils/time';
-import { getPaymentResult } from '../payment/paymentState';
+import { getPaymentResult, isSlotReleased } from '../payment/paymentState';
 import { AppointmentMenu } from './AppointmentMenu';
 import { isAwaitingVisit } from './appointmentStage';
 import { ProposalCard } from './ProposalCard';
 import { RefundCard } from './RefundCard';
+import { StageBadge } from './StageBadge';
 import { StageCard } from './StageCard';
 import { useNextAction } from './useNextAction';
 
@@ -58,11 +57,9 @@ function AppointmentDetail({
   const { formatDateTime, formatMoney } = useFormatters();
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const nextAction = useNextAction(appointment, now);
-  const status = isHoldExpired(appointment, now)
-    ? 'expired'
-    : appointment.status;
-  const isOver = status === 'cancelled' || status === 'expired';
-  const rejectReason = isOver ? appointment.payment?.reject_reason : undefined;
+  const rejectReason = isSlotReleased(appointment, now)
+    ? appointment.payment?.reject_reason
+    : undefined;
 
   return (
     <Screen
@@ -87,7 +84,7 @@ function AppointmentDetail({
       <Card>
         <DoctorSummary
           doctor={appointment.doctor}
-          trailing={<AppointmentStatusBadge status={status} />}
+          trailing={<StageBadge appointment={appointment} now={now} />}
         />
         <Divider />
         <InfoRow
@@ -118,8 +115,8 @@ function AppointmentDetail({
           </>
         ) : null}
       </Card>
-      {isAwaitingVisit(appointment, now) && <NotificationInvitation />}
       <AppointmentMenu appointment={appointment} now={now} />
+      {isAwaitingVisit(appointment, now) && <NotificationInvitation />}
     </Screen>
   );
 }

@@ -33,6 +33,10 @@ export function isAwaitingVisit(
   return isBooked && !isHoldExpired(appointment, now);
 }
 
+export function needsRefundDestination({ refund }: Appointment): boolean {
+  return refund?.status === 'due' && !refund.destination;
+}
+
 export function getAppointmentStage(
   appointment: Appointment,
   now: number,

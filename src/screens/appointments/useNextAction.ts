@@ -5,7 +5,10 @@ import { useIsOnline } from '../../contexts/ApiContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { getDayDifference } from '../../utils/time';
-import { getAppointmentStage } from './appointmentStage';
+import {
+  getAppointmentStage,
+  needsRefundDestination,
+} from './appointmentStage';
 
 /** The props of a `Button`. */
 interface NextAction {
@@ -82,7 +85,8 @@ export function useNextAction(
     case 'missed':
     case 'expired':
     case 'cancelled':
-      return doctor.is_verified
+      // A refund that waits for an account comes first, and its card has the button.
+      return doctor.is_verified && !needsRefundDestination(appointment)
         ? {
             label: t('actions.bookAgain'),
             onPress: () =>

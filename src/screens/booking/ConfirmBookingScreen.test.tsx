@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Axios, AxiosError } from 'axios';
 import { createVisit } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/screenActions';
@@ -13,6 +14,8 @@ import {
 const server = setUpTestServer();
 const FIRST_SLOT = '2027-03-07T14:00:00+02:00';
 const CONFIRM = 'Confirm and hold this time';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function openFirstSlot(patient?: TestUser) {
   const doctor = await createDoctor(server);
@@ -79,6 +82,34 @@ test('keeps the reason when another time replaces a taken one', async () => {
   expect(await listAppointments(patient)).toMatchObject([
     { reason: 'Chest pain', starts_at: '2027-03-07T18:00:00+02:00' },
   ]);
+});
+
+test('gives the patient their own hold when a timed-out booking is retried', async () => {
+  const sendRequest = Axios.prototype.request;
+  let hasTimedOut = false;
+  jest.spyOn(Axios.prototype, 'request').mockImplementation(async function (
+    this: Axios,
+    config,
+  ) {
+    const response = await sendRequest.call(this, config);
+    if (
+      !hasTimedOut &&
+      config.method === 'post' &&
+      config.url === '/appointments'
+    ) {
+      hasTimedOut = true;
+      throw new AxiosError('canned timeout', AxiosError.ETIMEDOUT);
+    }
+    return response;
+  });
+  const { patient } = await openFirstSlot();
+  await pressButton(CONFIRM);
+  await screen.findByText(/The connection is too slow/);
+
+  await pressButton(CONFIRM);
+
+  expect(await screen.findByText('Send the transfer')).toBeOnTheScreen();
+  expect(await listAppointments(patient)).toHaveLength(1);
 });
 
 test('asks again when the fee has changed', async () => {
