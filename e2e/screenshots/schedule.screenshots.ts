@@ -88,6 +88,7 @@ defineScenario('working day', async context => {
   await server.setClock(addMinutes(appointment.starts_at, -40));
   const page = await openApp({ user: doctor });
   const { press, setOnline, captureText } = createSteps(context, page);
+  await press(i18n.t('notifications:invitation.decline'));
   await captureText('05-today', i18n.t('schedule:openVisit'));
 
   await press(patientNames[3]);

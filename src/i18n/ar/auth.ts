@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    tagline: 'طبيب مرخّص بالفيديو، من أي مكان',
+    tagline: 'طبيب مرخّص بالفيديو،\nمن أي مكان',
     verifiedDoctors: 'نراجع ترخيص كل طبيب',
     clearFees: 'اعرف السعر والمواعيد قبل الحجز',
     privateRecord: 'أنت تختار من يطّلع على سجلك',

@@ -14,6 +14,8 @@ export const settings = {
   careTeam: 'من يطّلع على سجلي',
   exportData: 'نسخة من بياناتي',
   exporting: 'نجهّز ملفك',
+  accountId: 'رقم الحساب',
+  accountIdHint: 'انسخه إذا طلبه منك فريقنا',
   version: 'الإصدار {{version}}',
   signOut: {
     action: 'تسجيل الخروج',

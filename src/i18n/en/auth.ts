@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    tagline: 'A licensed doctor, by video, wherever you are',
+    tagline: 'A licensed doctor, by video,\nwherever you are',
     verifiedDoctors: 'Every doctor’s license is verified',
     clearFees: 'See the fee and times before you book',
     privateRecord: 'You choose who sees your record',

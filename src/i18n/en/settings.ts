@@ -18,6 +18,8 @@ export const settings = {
   careTeam: 'Who can see my record',
   exportData: 'Export my data',
   exporting: 'Preparing your file',
+  accountId: 'Account ID',
+  accountIdHint: 'Copy it when our team asks for it',
   version: 'Version {{version}}',
   signOut: {
     action: 'Sign out',

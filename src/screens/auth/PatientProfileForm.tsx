@@ -44,7 +44,7 @@ export function PatientProfileForm({
   slotStartsAt,
   onSaved,
 }: Props): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['auth', 'common', 'errors']);
   const { formatDate, formatInlineDateTime } = useFormatters();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -56,6 +56,9 @@ export function PatientProfileForm({
     resolver: valibotResolver(createPatientProfileSchema(latestBirthDate)),
     defaultValues: getInitialValues(profile),
   });
+
+  // The field at fault can be out of view on a small screen.
+  const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   // An effect, because `DiscardGuard` must have re-rendered before the screen is removed.
   const handleSaved = useEffectEvent(onSaved);
@@ -77,7 +80,11 @@ export function PatientProfileForm({
       offlineMessage={t('common:offline.action')}
       footer={
         <>
-          <ErrorNotice error={saveProfile.error} />
+          {hasFieldErrors ? (
+            <Notice tone="danger" message={t('errors:codes.invalid_request')} />
+          ) : (
+            <ErrorNotice error={saveProfile.error} />
+          )}
           <Button
             label={
               slotStartsAt

@@ -48,7 +48,7 @@ export function WelcomeHero(): ReactElement {
         <Text role="heading" variant="display" color="onHeader" align="center">
           {t('common:appName')}
         </Text>
-        <Text color="onHeader" align="center" style={styles.tagline}>
+        <Text color="onHeader" align="center">
           {t('welcome.tagline')}
         </Text>
       </View>
@@ -90,8 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
-    opacity: 0.1,
+    opacity: 0.12,
     pointerEvents: 'none',
   },
-  tagline: { maxWidth: 220 },
 }));

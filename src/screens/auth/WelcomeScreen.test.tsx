@@ -3,7 +3,11 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
 import { openTab, pressButton } from '../../../dev/testing/userActions';
-import { createPatient, createUser } from '../../../dev/testing/users';
+import {
+  createPatient,
+  createStaff,
+  createUser,
+} from '../../../dev/testing/users';
 
 const server = setUpTestServer();
 
@@ -21,6 +25,17 @@ test('a new user signs in, chooses patient and reaches Doctors', async () => {
   expect(
     await screen.findByRole('tab', { name: 'Doctors', selected: true }),
   ).toBeOnTheScreen();
+});
+
+test('staff reach their own stack without choosing a role', async () => {
+  await renderApp(server, { subject: (await createStaff(server)).subject });
+
+  await pressButton('Continue with Google');
+
+  expect(
+    await screen.findByRole('button', { name: 'Settings' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 test('cancelling the account chooser shows no error', async () => {

@@ -27,7 +27,10 @@ export function OutcomeDocument({
   return (
     <>
       <Card>
-        <DoctorSummary doctor={{ ...outcome.doctor, is_verified: true }} />
+        <DoctorSummary
+          doctor={{ ...outcome.doctor, is_verified: true }}
+          caption={`${t('outcome.syndicateNumber')} ${formatters.formatDigits(outcome.doctor.syndicate_no)}`}
+        />
         {outcome.signed_at !== undefined && (
           <Notice
             tone="success"
@@ -80,11 +83,6 @@ export function OutcomeDocument({
           icon="calendar-outline"
           label={t('outcome.visit')}
           value={formatters.formatDate(outcome.visit_starts_at)}
-        />
-        <InfoRow
-          icon="ribbon-outline"
-          label={t('outcome.syndicateNumber')}
-          value={formatters.formatDigits(outcome.doctor.syndicate_no)}
         />
       </Card>
     </>

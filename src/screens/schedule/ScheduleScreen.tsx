@@ -13,9 +13,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Segments } from '../../components/Segments';
 import { TabScreen } from '../../components/TabScreen';
 import { useServerNow } from '../../contexts/ApiContext';
-import { useCurrentUser } from '../../contexts/SessionContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppointments } from '../../services/api/appointments';
+import { useCredentials } from '../../services/api/credentials';
 import { useInvalidate } from '../../services/api/queryKeys';
 import { useScheduleCounts } from '../../services/api/schedule';
 import type { Schemas } from '../../services/api/types';
@@ -37,6 +37,9 @@ export function ScheduleScreen(): ReactElement {
   const now = useServerNow(REFRESH_INTERVAL_MS);
   const [scope, setScope] = useState<Scope>('upcoming');
   const query = useAppointments(scope);
+  const doctorStatus = useCredentials().data?.status;
+  const isUnverified =
+    doctorStatus !== undefined && doctorStatus !== 'verified';
   const rows = useMemo(
     () => query.data && buildScheduleRows(query.data, now),
     [query.data, now],
@@ -54,22 +57,30 @@ export function ScheduleScreen(): ReactElement {
       <PagedList
         query={{ ...query, data: rows }}
         keyExtractor={row => row.appointment.id}
-        renderItem={({ item }) => <ScheduleItem row={item} now={now} />}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>
+            <ScheduleItem row={item} now={now} />
+            {index === 0 && <NotificationInvitation />}
+          </View>
+        )}
         onRefresh={() => invalidate('appointments')}
         header={
-          <View style={styles.header}>
-            {Boolean(rows?.length) && <NotificationInvitation />}
-            <Segments
-              options={SCOPES.map(value => ({
-                value,
-                label: t(`scopes.${value}`),
-              }))}
-              value={scope}
-              onChange={setScope}
-            />
-          </View>
+          <Segments
+            options={SCOPES.map(value => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
         }
-        empty={<EmptySchedule scope={scope} />}
+        empty={
+          isUnverified ? (
+            <UnverifiedSchedule />
+          ) : (
+            <EmptySchedule scope={scope} />
+          )
+        }
       />
     </TabScreen>
   );
@@ -113,7 +124,7 @@ function ScheduleItem({
     return <FeaturedVisitCard appointment={appointment} />;
   }
   return (
-    <View style={styles.item}>
+    <>
       {heading !== null && (
         <SectionHeader
           title={
@@ -124,29 +135,32 @@ function ScheduleItem({
         />
       )}
       <VisitCard appointment={appointment} />
-    </View>
+    </>
+  );
+}
+
+function UnverifiedSchedule(): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      illustration="review"
+      title={t('empty.unverified.title')}
+      message={t('empty.unverified.message')}
+      action={{
+        label: t('empty.unverified.action'),
+        onPress: () =>
+          navigation.navigate('DoctorTabs', { screen: 'DoctorProfile' }),
+      }}
+    />
   );
 }
 
 function EmptySchedule({ scope }: { scope: Scope }): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const user = useCurrentUser();
 
-  if (!user.has_profile) {
-    return (
-      <EmptyState
-        illustration="review"
-        title={t('empty.unverified.title')}
-        message={t('empty.unverified.message')}
-        action={{
-          label: t('empty.unverified.action'),
-          onPress: () =>
-            navigation.navigate('DoctorTabs', { screen: 'DoctorProfile' }),
-        }}
-      />
-    );
-  }
   return (
     <EmptyState
       illustration={scope === 'to_sign' ? 'success' : 'calendar'}
@@ -165,6 +179,5 @@ function EmptySchedule({ scope }: { scope: Scope }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
-  item: { gap: spacing.sm },
+  item: { gap: spacing.md },
 });

@@ -93,6 +93,16 @@ test("shows the app's version", async () => {
   expect(await screen.findByText(/1\.0\.0 \(1\)/)).toBeOnTheScreen();
 });
 
+test("copies the account's id", async () => {
+  const patient = await createPatient(server);
+  const { clipboard } = await renderApp(server, { user: patient });
+  await openTab('Settings');
+
+  await pressButton(/Account ID/);
+
+  expect(clipboard.copyText).toHaveBeenCalledWith(patient.id);
+});
+
 test("exports the patient's data as one JSON file", async () => {
   const { sharing } = await renderApp(server, {
     user: await createPatient(server),

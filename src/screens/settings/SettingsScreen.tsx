@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Icon } from '../../components/Icon';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
 import { TabScreen } from '../../components/TabScreen';
@@ -122,6 +123,7 @@ function SettingsSections(): ReactElement {
             onPress={() => navigation.navigate('RoleChoice')}
           />
         )}
+        <AccountIdRow />
         <SignOutRow />
         <MenuRow
           icon="trash-outline"
@@ -155,6 +157,28 @@ function ExportRow(): ReactElement {
           onError: error => showToast(getErrorMessage(error), 'danger'),
         })
       }
+    />
+  );
+}
+
+function AccountIdRow(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const user = useCurrentUser();
+
+  function copyAccountId(): void {
+    clipboard.copyText(user.id);
+    showToast(t('common:copied'));
+  }
+
+  return (
+    <MenuRow
+      icon="id-card-outline"
+      label={t('accountId')}
+      description={t('accountIdHint')}
+      trailing={<Icon name="copy-outline" size={18} color="textMuted" />}
+      onPress={copyAccountId}
     />
   );
 }

@@ -1,4 +1,8 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Schemas } from './types';
@@ -28,13 +32,33 @@ export const queryKeys = {
 
 type RootName = keyof typeof queryKeys;
 
-/** Refetches the mounted queries under the named roots, and marks the others as stale. */
+/**
+ * Refetches the mounted queries that match `filters`, and marks the others as stale.
+ *
+ * `invalidateQueries` alone joins a query's first load, whose response can predate the change.
+ */
+export async function refetchChangedQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters = {},
+): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(query => query.state.status === 'pending');
+
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: query =>
+      loadingQueries.includes(query) && query.state.status === 'success',
+  });
+}
+
 export async function invalidateRoots(
   queryClient: QueryClient,
   names: RootName[],
 ): Promise<void> {
   await Promise.all(
-    names.map(name => queryClient.invalidateQueries({ queryKey: [name] })),
+    names.map(name => refetchChangedQueries(queryClient, { queryKey: [name] })),
   );
 }
 

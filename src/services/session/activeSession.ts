@@ -8,7 +8,7 @@ import {
   type OfflineCacheOptions,
 } from '../api/offlineCache';
 import { createQueryClient, refreshAfterConflict } from '../api/queryClient';
-import { invalidateRoots } from '../api/queryKeys';
+import { invalidateRoots, refetchChangedQueries } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 import type { Services } from '../services';
 import {
@@ -87,7 +87,7 @@ export function createActiveSession(
   socket.subscribeToStatus(isReady => {
     // Events sent while the socket was down are lost.
     if (isReady) {
-      void queryClient.invalidateQueries();
+      void refetchChangedQueries(queryClient);
     }
   });
 

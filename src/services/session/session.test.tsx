@@ -8,9 +8,15 @@ import {
 } from '../../../dev/testing/createFakeServices';
 import { setUpRequestInterceptor } from '../../../dev/testing/interceptRequests';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { startSocketProxy } from '../../../dev/testing/socketProxy';
 import { waitUntilStored } from '../../../dev/testing/storedData';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { openTab, pressButton } from '../../../dev/testing/userActions';
+import { createThread, listStoredMessages } from '../../../dev/testing/threads';
+import {
+  fillField,
+  openTab,
+  pressButton,
+} from '../../../dev/testing/userActions';
 import { createPatient, type TestUser } from '../../../dev/testing/users';
 import { fetchTestCredential } from '../../../dev/testLogins/testIdentity';
 import { createApiClient, type ApiClient } from '../api/client';
@@ -23,6 +29,9 @@ const DIAGNOSIS = 'High blood pressure, stage 1';
 
 const server = setUpTestServer();
 const interceptor = setUpRequestInterceptor();
+let closeProxy: (() => void) | undefined;
+
+afterEach(() => closeProxy?.());
 
 async function createPatientWithOutcome(): Promise<TestUser> {
   const visit = await createVisit(server, { status: 'completed' });
@@ -38,7 +47,7 @@ async function createClientOfApp(services: FakeServices): Promise<ApiClient> {
 
 async function signOutThroughSettings(): Promise<void> {
   await openTab('Settings');
-  await pressButton(/Sign out/);
+  await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await screen.findByText('Continue with Google');
 }
@@ -142,6 +151,33 @@ test('a reply that arrives after sign-out is not shown to the next user', async 
 
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
   expect(screen.queryByText(DIAGNOSIS)).toBeNull();
+});
+
+test('a message queued before sign-out is never sent or shown to the next user', async () => {
+  const { patient, doctor, threadId } = await createThread(server);
+  const secondPatient = await createPatient(server);
+  const proxy = await startSocketProxy(server);
+  closeProxy = proxy.close;
+  proxy.setSocketsBlocked(true);
+  const { deviceStorage } = await renderApp(proxy, { user: patient });
+  await openTab('Messages');
+  await pressButton(/Mona Hassan/);
+  await fillField('Write a message', 'Are you there?');
+  await pressButton('Send');
+  await screen.findByLabelText('Not sent yet');
+  await pressButton('Back');
+  await signOutThroughSettings();
+  await screen.unmount();
+
+  const storedItemCount = deviceStorage.items.size;
+
+  await renderApp(server, { deviceStorage, subject: secondPatient.subject });
+  await pressButton('Continue with Google');
+  await openTab('Messages');
+
+  await screen.findByText('No conversations yet');
+  expect(storedItemCount).toBe(0);
+  expect(await listStoredMessages(doctor, threadId)).toEqual([]);
 });
 
 test('a failed read of secure storage is not a sign-out', async () => {
