@@ -13,8 +13,8 @@ export function getLaunchOptions(): LaunchOptions {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
       '--disable-quic',
+      '--disable-gpu',
     ],
   };
 }
