@@ -90,6 +90,7 @@ export const doctorProfile = {
   },
   stepper: {
     editStep: 'تعديل: {{step}}',
+    finishLater: 'الإكمال لاحقًا',
     submit: 'إرسال للمراجعة',
     resubmit: 'إعادة الإرسال',
     draft: {

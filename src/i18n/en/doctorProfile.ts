@@ -86,6 +86,7 @@ export const doctorProfile = {
   },
   stepper: {
     editStep: 'Edit: {{step}}',
+    finishLater: 'Finish later',
     submit: 'Send for review',
     resubmit: 'Resubmit',
     draft: {

@@ -199,8 +199,9 @@ export const staff = {
     revoke: {
       action: 'Revoke verification',
       title: 'Revoke this verification?',
-      message:
-        'The doctor is hidden and loses calls, messages and records. Unpaid holds expire, and paid visits move to Reassign. Upcoming appointments: {{appointmentCount, number}}.',
+      message: 'The doctor is hidden and loses calls, messages and records.',
+      consequences:
+        'Unpaid holds expire, and paid visits move to Reassign. Upcoming appointments: {{appointmentCount, number}}.',
       confirm: 'Revoke now',
       saved: 'Verification revoked',
     },

@@ -1,4 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +11,7 @@ import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { applyFieldErrors } from '../../components/form/applyFieldErrors';
+import { IconButton } from '../../components/IconButton';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -26,6 +31,8 @@ import { ReviewStep } from './ReviewStep';
 import { useCredentialsForm } from './useCredentialsForm';
 import { useDraftAutosave } from './useDraftAutosave';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** Collects the credentials step by step, starting at the first incomplete step of `saved`. */
 export function CredentialsStepper({
   saved,
@@ -33,6 +40,7 @@ export function CredentialsStepper({
   saved: Schemas['Credentials'];
 }): ReactElement {
   const { t } = useTranslation(['doctorProfile', 'common']);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const form = useCredentialsForm(saved);
   const submitCredentials = useSubmitCredentials();
@@ -51,8 +59,10 @@ export function CredentialsStepper({
     setStep(nextStep);
   };
   // The back button and gesture go one step back, and leave from the first step.
-  usePreventRemove(stepIndex > 0, () => {
-    if (!isSubmitting) {
+  usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) {
+      navigation.dispatch(action);
+    } else if (!isSubmitting) {
       openStep(STEPS[stepIndex - 1]);
     }
   });
@@ -82,6 +92,17 @@ export function CredentialsStepper({
       key={step}
       title={t('credentials')}
       subtitle={t(`stepper.draft.${draftStatus}`)}
+      headerAction={
+        draftStatus !== 'failed' && (
+          <IconButton
+            icon="close"
+            color="text"
+            label={t('stepper.finishLater')}
+            isDisabled={isUploading || isSubmitting}
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
+        )
+      }
       offlineMessage={t('offline')}
       footer={
         <>

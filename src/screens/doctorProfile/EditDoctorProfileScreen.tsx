@@ -24,7 +24,7 @@ import {
   PersonalFields,
   PracticeFields,
 } from './CredentialsFields';
-import { hasReviewedChange } from './credentialsSchema';
+import { hasReviewedChange, REVIEWED_FIELDS } from './credentialsSchema';
 import { LicenseRows, NameRows } from './CredentialsSummary';
 import { useCredentialsForm } from './useCredentialsForm';
 import { useLeaveAfterSave } from './useLeaveAfterSave';
@@ -52,7 +52,7 @@ function ProfileForm({
   const { t } = useTranslation(['doctorProfile', 'common']);
   const isOnline = useIsOnline();
   const form = useCredentialsForm(saved);
-  const { errors, isDirty, isSubmitted } = useFormState({
+  const { dirtyFields, errors, isDirty, isSubmitted } = useFormState({
     control: form.control,
   });
   const submitCredentials = useSubmitCredentials();
@@ -61,7 +61,9 @@ function ProfileForm({
   const [unconfirmedRequest, setUnconfirmedRequest] =
     useState<CredentialsRequest | null>(null);
   // An edit made before a booking arrived stays editable, so that it can be undone.
-  const [isLocked] = useState(saved.has_upcoming_appointments);
+  const isLocked =
+    saved.has_upcoming_appointments &&
+    !REVIEWED_FIELDS.some(name => dirtyFields[name]);
 
   const saveProfile = (request: CredentialsRequest): void => {
     setUnconfirmedRequest(null);

@@ -47,7 +47,7 @@ export type CredentialsForm = UseFormReturn<
 >;
 
 /** The fields that staff check against the license. */
-const REVIEWED_FIELDS = [
+export const REVIEWED_FIELDS = [
   'full_name_ar',
   'full_name_en',
   'specialty_id',

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -128,9 +129,7 @@ export function DoctorReviewScreen({
           <ReasonSheet
             isVisible={decision === 'revoke'}
             title={t('doctor.revoke.title')}
-            message={t('doctor.revoke.message', {
-              appointmentCount: item.upcoming_appointment_count,
-            })}
+            message={describeRevocation(item.upcoming_appointment_count, t)}
             confirmLabel={t('doctor.revoke.confirm')}
             presets={REVOCATION_PRESETS}
             mutation={revokeDoctor}
@@ -141,6 +140,16 @@ export function DoctorReviewScreen({
       )}
     </QueryScreen>
   );
+}
+
+function describeRevocation(
+  appointmentCount: number,
+  t: TFunction<'staff'>,
+): string {
+  const message = t('doctor.revoke.message');
+  return appointmentCount > 0
+    ? `${message} ${t('doctor.revoke.consequences', { appointmentCount })}`
+    : message;
 }
 
 interface DoctorActionsProps {
