@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { addMinutes } from '../../dev/testing/appointments';
@@ -62,6 +64,14 @@ async function openThread(
 ): Promise<void> {
   await openMessagesTab(page, i18n);
   await getButton(page, participantName).last().click();
+}
+
+/** Delays matching requests until the returned function is called. */
+async function holdRequests(page: Page, url: RegExp): Promise<() => void> {
+  const emitter = new EventEmitter();
+  const release = once(emitter, 'release');
+  await page.route(url, route => release.then(() => route.continue()));
+  return () => emitter.emit('release');
 }
 
 /** Draws a bar chart, as a patient's photo of their readings. */
@@ -216,11 +226,7 @@ defineScenario(
     await page.getByRole('textbox').fill(text.greeting);
     await capture(page, 'thread-image-attached');
 
-    const { promise: uploadRelease, resolve: releaseUpload } =
-      Promise.withResolvers<void>();
-    await page.route(/\/uploads/, route =>
-      uploadRelease.then(() => route.continue()),
-    );
+    const releaseUpload = await holdRequests(page, /\/uploads/);
     await sendButton.click();
     await expect(page.getByRole('progressbar')).toBeVisible();
     await capture(page, 'thread-uploading');
@@ -273,11 +279,7 @@ defineScenario(
     ).toBeVisible();
     await capture(page, 'thread-error');
 
-    const { promise: pageRelease, resolve: releasePage } =
-      Promise.withResolvers<void>();
-    await page.route(/\/threads\/.+\/messages/, route =>
-      pageRelease.then(() => route.continue()),
-    );
+    const releasePage = await holdRequests(page, /\/threads\/.+\/messages/);
     await getButton(page, i18n.t('actions.retry')).click();
     await capture(page, 'thread-loading');
     releasePage();

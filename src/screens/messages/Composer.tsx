@@ -12,7 +12,7 @@ import { useIsOnline } from '../../contexts/ApiContext';
 import { useMessageQueue } from '../../contexts/ChatContext';
 import type { PickedImage } from '../../services/device/images';
 import { createThemedStyles } from '../../styles/theme';
-import { opacity, radius, sizes, spacing } from '../../styles/tokens';
+import { radius, sizes, spacing } from '../../styles/tokens';
 import { countCharacters, removeBidiMarks } from '../../utils/text';
 import { EMPTY_DRAFT, useMessageDraft } from './useMessageDraft';
 
@@ -150,5 +150,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  disabled: { opacity: opacity.disabled },
+  disabled: { color: colors.textMuted },
 }));
