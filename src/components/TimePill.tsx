@@ -11,7 +11,8 @@ interface TimePillProps {
   /** Set it only where pills are a selection. Without it, the pill is a plain button. */
   isSelected?: boolean;
   isDisabled?: boolean;
-  onPress: () => void;
+  /** Without it, the pill only shows a time. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,8 +30,8 @@ export function TimePill({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={() => onPress()}
+      disabled={isDisabled || !onPress}
+      onPress={() => onPress?.()}
       style={[
         styles.pill,
         isSelected && styles.selected,

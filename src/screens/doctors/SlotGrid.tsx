@@ -10,7 +10,7 @@ export interface SlotGridProps {
   /** Makes the pills a selection, with null for none. Without it, each pill is a button. */
   selectedStartsAt?: string | null;
   isDisabled?: boolean;
-  /** Without it, the pills are shown as disabled. */
+  /** Without it, the pills are read-only. */
   onSelect?: (startsAt: string) => void;
 }
 
@@ -39,8 +39,8 @@ export function SlotGrid({
                 ? undefined
                 : selectedStartsAt === startsAt
             }
-            isDisabled={isDisabled || !onSelect}
-            onPress={() => onSelect?.(startsAt)}
+            isDisabled={isDisabled}
+            onPress={onSelect && (() => onSelect(startsAt))}
           />
         </View>
       ))}
