@@ -14,7 +14,12 @@ import (
 	"github.com/riverqueue/river/rivertype"
 )
 
-const maxConcurrentJobs = 8
+const (
+	maxConcurrentJobs = 8
+	jobTimeout        = time.Minute
+	// jobRescueDelay is when the job of a killed node is retried. River's default is an hour.
+	jobRescueDelay = 2 * jobTimeout
+)
 
 // jobQueue is the River client with the workers and periodic jobs that features registered.
 type jobQueue struct {
@@ -45,10 +50,12 @@ func newJobQueue(db *DB) (*jobQueue, error) {
 	queue.registerPeriodicWorker()
 
 	queue.client, err = river.NewClient(riverdatabasesql.NewWithPgxListener(db.pool, listenerPool), &river.Config{
-		ErrorHandler: jobErrorLogger{logger: db.logger},
-		Logger:       db.logger,
-		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers:      queue.workers,
+		ErrorHandler:         jobErrorLogger{logger: db.logger},
+		JobTimeout:           jobTimeout,
+		Logger:               db.logger,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		RescueStuckJobsAfter: jobRescueDelay,
+		Workers:              queue.workers,
 	})
 	if err != nil {
 		listenerPool.Close()

@@ -44,7 +44,6 @@ type handlers struct {
 	bookingHandlers
 	callHandlers
 	directoryHandlers
-	fallbackHandlers
 }
 
 // Every feature names its type Handler; an alias gives each embedded field its own name.

@@ -21,23 +21,25 @@ const (
 	MaxImageSize = 5 << 20
 
 	maxImageSide       = 10_000
-	maxImagePixelCount = 20_000_000
+	maxImagePixelCount = 16_000_000
 	jpegQuality        = 85
 )
 
 var acceptedFormats = []string{"jpeg", "png", "webp"}
 
-// validateImageHeader checks the format and the dimensions without decoding any pixel.
-func validateImageHeader(data []byte) error {
+// validateImageHeader checks the format and the dimensions without decoding
+// any pixel, and returns the number of pixels.
+func validateImageHeader(data []byte) (int64, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(data))
 	if err != nil || !slices.Contains(acceptedFormats, format) || header.Width < 1 || header.Height < 1 {
-		return newInvalidImageError()
+		return 0, newInvalidImageError()
 	}
-	if max(header.Width, header.Height) > maxImageSide || header.Width*header.Height > maxImagePixelCount {
-		return apperror.New(api.ErrorCodeImageTooLarge, "the image is %d x %d; the limits are %d pixels a side and %d in total",
+	pixelCount := int64(header.Width) * int64(header.Height)
+	if max(header.Width, header.Height) > maxImageSide || pixelCount > maxImagePixelCount {
+		return 0, apperror.New(api.ErrorCodeImageTooLarge, "the image is %d x %d; the limits are %d pixels a side and %d in total",
 			header.Width, header.Height, maxImageSide, maxImagePixelCount)
 	}
-	return nil
+	return pixelCount, nil
 }
 
 // reencodeImage returns an upright JPEG without metadata. data must have passed validateImageHeader.

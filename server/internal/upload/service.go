@@ -24,9 +24,7 @@ const (
 	// UnclaimedLifetime is how long an image waits for the request that refers to it.
 	UnclaimedLifetime = 48 * time.Hour
 
-	// maxConcurrentDecodes bounds memory: a decoded image takes up to 80 MB a copy.
-	maxConcurrentDecodes = 2
-	blobTimeout          = 10 * time.Second
+	blobTimeout = 10 * time.Second
 )
 
 var imageColumn = encryption.Column{Table: "uploads", Name: "image"}
@@ -43,15 +41,16 @@ type upload struct {
 
 // Service stores, reads and deletes images.
 type Service struct {
-	db          *database.DB
-	keyring     *encryption.Keyring
-	bucket      *blob.Bucket
-	decodeSlots *semaphore.Weighted
+	db      *database.DB
+	keyring *encryption.Keyring
+	bucket  *blob.Bucket
+	// pixelBudget bounds the memory of concurrent decodes to that of one largest image.
+	pixelBudget *semaphore.Weighted
 }
 
 // NewService returns a Service and registers its jobs with db.
 func NewService(db *database.DB, keyring *encryption.Keyring, bucket *blob.Bucket) *Service {
-	service := &Service{db: db, keyring: keyring, bucket: bucket, decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes)}
+	service := &Service{db: db, keyring: keyring, bucket: bucket, pixelBudget: semaphore.NewWeighted(maxImagePixelCount)}
 	database.RegisterWorker(db, service.deleteBlobs)
 	db.RegisterPeriodicJob("delete_unclaimed_uploads", time.Hour, service.deleteUnclaimedUploads)
 	return service
@@ -91,13 +90,14 @@ func (s *Service) readImage(ctx context.Context, body io.Reader) ([]byte, error)
 	if len(data) > MaxImageSize {
 		return nil, apperror.New(api.ErrorCodeImageTooLarge, "the image exceeds %d bytes", MaxImageSize)
 	}
-	if err := validateImageHeader(data); err != nil {
+	pixelCount, err := validateImageHeader(data)
+	if err != nil {
 		return nil, err
 	}
-	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
-		return nil, fmt.Errorf("wait for an image decoder: %w", err)
+	if err := s.pixelBudget.Acquire(ctx, pixelCount); err != nil {
+		return nil, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
 	}
-	defer s.decodeSlots.Release(1)
+	defer s.pixelBudget.Release(pixelCount)
 	return reencodeImage(data)
 }
 
