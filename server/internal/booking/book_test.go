@@ -254,3 +254,11 @@ func TestIdempotencyKeyBelongsToOnePatient(t *testing.T) {
 
 	response.RequireError(http.StatusConflict, api.ErrorCodeSlotTaken)
 }
+
+func TestIdempotencyKeyThatIsNotASCIIIsRefused(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.patient.WithHeader("Idempotency-Key", "\xff").PostBooking(f.doctor, defaultStart)
+
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}

@@ -56,8 +56,8 @@ func convertStartsToSlots(starts []int32, slotMinutes int) []api.Slot {
 	return slots
 }
 
-// RebuildFreeSlots recomputes the doctor's row of doctor_free_slots. The caller holds the doctor's lock.
-func (s *Service) RebuildFreeSlots(tx *database.Tx, doctorID uuid.UUID) error {
+// rebuildFreeSlots recomputes the doctor's row of doctor_free_slots. The caller holds the doctor's lock.
+func rebuildFreeSlots(tx *database.Tx, doctorID uuid.UUID) error {
 	current, err := getCalendar(tx, doctorID)
 	if err != nil {
 		return err
@@ -95,7 +95,7 @@ func (s *Service) extendFreeSlots(ctx context.Context) error {
 			if _, err := doctor.Lock(tx, doctorID); err != nil {
 				return err
 			}
-			return s.RebuildFreeSlots(tx, doctorID)
+			return rebuildFreeSlots(tx, doctorID)
 		})
 		if err != nil {
 			return err

@@ -83,6 +83,33 @@ func TestCompletedVisitWaitsToBeSigned(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{completed.ID}, listIDs(getPage(f.doctor, "scope=to_sign").Items))
 }
 
+func TestSignedVisitNoLongerWaitsToBeSigned(t *testing.T) {
+	f := newFixture(t)
+	completed := f.HoldVisit(f.patient, f.doctor, f.bookConfirmed())
+
+	f.doctor.SignOutcome(completed.ID, servertest.NewOutcomeRequest())
+
+	assert.Empty(t, getPage(f.doctor, "scope=to_sign").Items)
+}
+
+func TestAppointmentLinksItsSignedOutcome(t *testing.T) {
+	f := newFixture(t)
+	completed := f.HoldVisit(f.patient, f.doctor, f.bookConfirmed())
+
+	outcome := f.doctor.SignOutcome(completed.ID, servertest.NewOutcomeRequest())
+
+	assert.Equal(t, &outcome.ID, f.reload(completed).OutcomeID)
+}
+
+func TestAppointmentHidesADraftOutcome(t *testing.T) {
+	f := newFixture(t)
+	completed := f.HoldVisit(f.patient, f.doctor, f.bookConfirmed())
+
+	servertest.Decode[api.Outcome](f.doctor.SaveOutcomeDraft(completed.ID, servertest.NewOutcomeRequest()))
+
+	assert.Nil(t, f.reload(completed).OutcomeID)
+}
+
 func TestScheduleCounts(t *testing.T) {
 	f := newFixture(t)
 	f.HoldVisit(f.patient, f.doctor, f.bookConfirmed())

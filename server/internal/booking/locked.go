@@ -89,7 +89,7 @@ func (s *Service) save(tx *database.Tx, locked *Locked) error {
 		}
 	}
 	if isMoved || (hasEnded && after.isReleased()) {
-		if err := s.RebuildFreeSlots(tx, before.DoctorID); err != nil {
+		if err := rebuildFreeSlots(tx, before.DoctorID); err != nil {
 			return err
 		}
 	}

@@ -130,7 +130,7 @@ func (s *Service) accept(tx *database.Tx, proposal reassignment) error {
 	if err := s.save(tx, locked); err != nil {
 		return err
 	}
-	if err := s.RebuildFreeSlots(tx, proposal.ToDoctorID); err != nil {
+	if err := rebuildFreeSlots(tx, proposal.ToDoctorID); err != nil {
 		return err
 	}
 	if err := careteam.Grant(tx, locked.PatientID, proposal.ToDoctorID); err != nil {

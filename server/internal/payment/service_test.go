@@ -58,6 +58,7 @@ func TestInvalidProofIsRefusedAtItsField(t *testing.T) {
 	}{
 		"a blank sender":       {newRequest(ownPath, api.TransferMethodBank, "  "), "sender", api.FieldErrorCodeRequired},
 		"a bad wallet number":  {newRequest(ownPath, api.TransferMethodWallet, "01312345678"), "sender", api.FieldErrorCodeInvalidPhone},
+		"a path with NUL":      {newRequest("a\x00b", api.TransferMethodBank, "EG12"), "proof_path", api.FieldErrorCodeInvalidImage},
 		"another user's image": {f.NewPatient().NewPaymentRequest(), "proof_path", api.FieldErrorCodeInvalidImage},
 	}
 	for name, testCase := range cases {
