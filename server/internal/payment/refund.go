@@ -10,6 +10,7 @@ import (
 	"tammeni.app/server/internal/audit"
 	"tammeni.app/server/internal/database"
 	"tammeni.app/server/internal/ledger"
+	"tammeni.app/server/internal/normalize"
 )
 
 const (
@@ -66,7 +67,7 @@ func (s *Service) GetRefund(ctx context.Context, id uuid.UUID) (api.StaffRefund,
 // OpenRefund makes an amount of a reviewed payment due. The amount may exceed the
 // fee, since the patient may have sent too much. The appointment does not change.
 func (s *Service) OpenRefund(ctx context.Context, staffID uuid.UUID, request api.RefundRequest) (api.StaffRefund, error) {
-	reason, err := requireText("reason", request.Reason)
+	reason, err := requireText("reason", normalize.Multiline(request.Reason))
 	if err != nil {
 		return api.StaffRefund{}, err
 	}

@@ -13,6 +13,7 @@ import (
 	"tammeni.app/server/internal/booking"
 	"tammeni.app/server/internal/database"
 	"tammeni.app/server/internal/ledger"
+	"tammeni.app/server/internal/normalize"
 )
 
 const (
@@ -88,7 +89,7 @@ func (s *Service) Confirm(ctx context.Context, id, staffID uuid.UUID) (api.Staff
 
 // Reject refuses a proof with a reason for the patient. The second of two reviewers gets already_reviewed.
 func (s *Service) Reject(ctx context.Context, id, staffID uuid.UUID, reason string) (api.StaffPayment, error) {
-	reason, err := requireText("reason", reason)
+	reason, err := requireText("reason", normalize.Multiline(reason))
 	if err != nil {
 		return api.StaffPayment{}, err
 	}

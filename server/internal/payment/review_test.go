@@ -38,6 +38,14 @@ func TestRejectionNotifiesThePatient(t *testing.T) {
 	assert.Equal(t, []api.NotificationKind{api.NotificationKindPaymentRejected}, f.ListPushedKinds(f.patient))
 }
 
+func TestRejectionKeepsTheLinesOfItsReason(t *testing.T) {
+	f := newFixture(t)
+
+	f.staff.PostRejection(f.submit().ID, "الصورة غير واضحة\nThe image is unclear").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "الصورة غير واضحة\nThe image is unclear", *f.reload().Payment.RejectReason)
+}
+
 func TestRejectionNeedsAReason(t *testing.T) {
 	f := newFixture(t)
 

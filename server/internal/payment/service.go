@@ -152,7 +152,7 @@ func (s *Service) ReadProof(ctx context.Context, id uuid.UUID, viewer auth.Princ
 // normalizeAccount cleans a typed wallet number, InstaPay address or bank account.
 // A wallet is a mobile number, and is returned in E.164.
 func normalizeAccount(field string, method api.TransferMethod, text string) (string, error) {
-	account, err := requireText(field, normalize.Digits(text))
+	account, err := requireText(field, normalize.Line(normalize.Digits(text)))
 	if err != nil || method != api.TransferMethodWallet {
 		return account, err
 	}
@@ -164,7 +164,7 @@ func normalizeAccount(field string, method api.TransferMethod, text string) (str
 }
 
 func requireText(field, text string) (string, error) {
-	if text = normalize.Line(text); text == "" {
+	if text == "" {
 		return "", apperror.Invalid(field, api.FieldErrorCodeRequired)
 	}
 	return text, nil
