@@ -72,10 +72,11 @@ func storeFreeSlots(tx *database.Tx, current calendar) error {
 		nextStart = &bookable[0]
 	}
 	err := tx.Exec(`
-		INSERT INTO doctor_free_slots (doctor_id, first_date, start_minutes, next_start_minute) VALUES (?, ?, ?, ?)
+		INSERT INTO doctor_free_slots (doctor_id, specialty_id, first_date, start_minutes, next_start_minute)
+		SELECT user_id, specialty_id, ?, ?, ? FROM doctors WHERE user_id = ?
 		ON CONFLICT (doctor_id) DO UPDATE SET first_date = excluded.first_date,
 			start_minutes = excluded.start_minutes, next_start_minute = excluded.next_start_minute`,
-		current.DoctorID, slot.GetDate(tx.Now).ToTime(), pq.Int32Array(starts), nextStart).Error
+		slot.GetDate(tx.Now).ToTime(), pq.Int32Array(starts), nextStart, current.DoctorID).Error
 	if err != nil {
 		return fmt.Errorf("store free slots of doctor %s: %w", current.DoctorID, err)
 	}

@@ -152,6 +152,17 @@ func TestEachFilterNarrowsTheList(t *testing.T) {
 	}
 }
 
+func TestDoctorIsListedUnderAChangedSpecialty(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	doctor := newDoctorWithWindow(s, sunday, "12:00", "13:00")
+
+	doctor.UpdateCredentials(func(r *api.CredentialsRequest) { r.SpecialtyID = servertest.DermatologyID }).RequireStatus(http.StatusOK)
+	s.NewStaff().ApproveDoctor(doctor).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []uuid.UUID{doctor.UserID}, listDoctorIDs(s.NewPatient(), "specialty_id=4"))
+}
+
 func TestEachSpecialtyIsFoundByItsOwnNames(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t)

@@ -33,8 +33,8 @@ WITH numbered AS (
                          years_experience, fee_egp, bio_ar, bio_en, languages, status, submitted_at, search_text)
     SELECT id, 'طبيب', 'Doctor', 'male', number % 20 + 1, number, '', 5, 300, '', '', '{ar}', 'verified', @now, '' FROM numbered
 )
-INSERT INTO doctor_free_slots (doctor_id, first_date, start_minutes, next_start_minute)
-SELECT id, @today, starts, starts[1] FROM numbered`
+INSERT INTO doctor_free_slots (doctor_id, specialty_id, first_date, start_minutes, next_start_minute)
+SELECT id, number % 20 + 1, @today, starts, starts[1] FROM numbered`
 
 type freeSlotsRow struct {
 	DoctorID     uuid.UUID

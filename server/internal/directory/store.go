@@ -76,11 +76,12 @@ func (r listRow) getSortKey() sortKey {
 	return sortKey{NextStartMinute: r.NextStartMinutes[0], DoctorID: r.DoctorUserID}
 }
 
-// listQuery selects the doctors that match filter, sort after the key after, and
-// whose next start lies in [cutoffMinute, endMinute). An endMinute of noSlotMinute
-// also selects the doctors without a free slot.
+// listQuery selects the doctors that match filter and specialtyID, sort after the key
+// after, and whose next start lies in [cutoffMinute, endMinute). An endMinute of
+// noSlotMinute also selects the doctors without a free slot.
 type listQuery struct {
 	filter       clause.Expr
+	specialtyID  *int
 	after        sortKey
 	cutoffMinute int32
 	endMinute    int32
@@ -95,7 +96,7 @@ func newListQuery(tx *database.Tx, params api.ListDoctorsParams) (listQuery, err
 	if err != nil {
 		return listQuery{}, err
 	}
-	query := listQuery{filter: filter, cutoffMinute: slot.GetCutoffMinute(tx.Now), endMinute: noSlotMinute}
+	query := listQuery{filter: filter, specialtyID: params.SpecialtyID, cutoffMinute: slot.GetCutoffMinute(tx.Now), endMinute: noSlotMinute}
 	if after != nil {
 		query.after = *after
 	}
@@ -110,9 +111,6 @@ func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, er
 	addCondition := func(sql string, value any) {
 		filter.SQL += " AND " + sql
 		filter.Vars = append(filter.Vars, value)
-	}
-	if params.SpecialtyID != nil {
-		addCondition("doctors.specialty_id = ?", *params.SpecialtyID)
 	}
 	if params.Sex != nil {
 		addCondition("doctors.sex = ?", *params.Sex)
@@ -133,6 +131,14 @@ func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, er
 	return filter, nil
 }
 
+// addSpecialtyCondition returns the filter with the specialty tested on table, whose index the statement reads.
+func (q listQuery) addSpecialtyCondition(table string) clause.Expr {
+	if q.specialtyID == nil {
+		return q.filter
+	}
+	return clause.Expr{SQL: "? AND " + table + ".specialty_id = ?", Vars: []any{q.filter, *q.specialtyID}}
+}
+
 // listRows returns the first rowCount rows of the query.
 func (q listQuery) listRows(tx *database.Tx, rowCount int) ([]listRow, error) {
 	rows, err := q.listRowsWithSlots(tx, rowCount)
@@ -150,7 +156,7 @@ func (q listQuery) listRowsWithSlots(tx *database.Tx, rowCount int) ([]listRow, 
 	}
 	rows := make([]listRow, 0, rowCount)
 	err := tx.Raw(fmt.Sprintf(withSlotsSQL, rowCount), map[string]any{
-		"filter":       q.filter,
+		"filter":       q.addSpecialtyCondition("doctor_free_slots"),
 		"cutoff":       q.cutoffMinute,
 		"after_minute": after.NextStartMinute,
 		"after_id":     after.DoctorID,
@@ -168,7 +174,7 @@ func (q listQuery) listRowsWithoutSlots(tx *database.Tx, rowCount int) ([]listRo
 	}
 	var rows []listRow
 	err := tx.Raw(withoutSlotsSQL, map[string]any{
-		"filter":    q.filter,
+		"filter":    q.addSpecialtyCondition("doctors"),
 		"cutoff":    q.cutoffMinute,
 		"after_id":  afterID,
 		"row_count": rowCount,

@@ -71,7 +71,8 @@ CREATE TABLE doctors (
     reject_reason      text,
     is_revoked         boolean NOT NULL DEFAULT false,
     submitted_at       timestamptz NOT NULL,
-    search_text        text NOT NULL -- Normalized name keywords, each preceded by a space.
+    search_text        text NOT NULL, -- Normalized name keywords, each preceded by a space.
+    UNIQUE (user_id, specialty_id) -- The target of foreign keys that copy specialty_id.
 );
 
 -- Leading zeros do not make another syndicate number.
