@@ -4,6 +4,7 @@ import type { ScriptedCallService } from '../../dev/call/scriptedCallService';
 import { addMinutes } from '../../dev/testing/appointments';
 import { createPatient } from '../../dev/testing/users';
 import type { Permission } from '../../src/services/device/permissions';
+import { encodePressData } from '../../src/services/notifications/pressData';
 import { createDueVisit, openPreCall, pressButton } from '../call/callFlow';
 import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
@@ -244,10 +245,9 @@ defineScenario('a call that fails', async context => {
   await call.evaluate(service => service.setNetwork('good'));
   await page.getByTestId('remote-video').waitFor();
   // A browser has no back button to intercept, and this notification also leaves the screen.
-  await page.evaluate(() =>
-    window.preview.localNotifications.pressNotification({
-      data: { kind: 'reassigned_from_you' },
-    }),
+  await page.evaluate(
+    data => window.preview.localNotifications.pressNotification({ data }),
+    encodePressData({ kind: 'reassigned_from_you' }),
   );
   await captureWithText('29-leave-confirmation', i18n.t('call:leave.title'));
   await pressButton(page, i18n.t('call:leave.stay'));
