@@ -59,7 +59,10 @@ export class MediaConnection {
       this.hasEverConnected = true;
     } else {
       this.sampler = new StatsSampler();
-      this.monitor.reset();
+      // Congestion can itself disconnect ICE, and video would then cause it again.
+      if (!this.monitor.isVideoSuspended) {
+        this.monitor.reset();
+      }
     }
     this.options.onChange();
   }

@@ -93,3 +93,30 @@ test('doubles the suspension of video after each failed trial, up to 2 minutes',
 
   expect(suspensions).toEqual([15, 30, 60, 120, 120]);
 });
+
+test.each([{ bitrate: 50_000 }, { lossRatio: 0.3 }, { jitterMs: 90 }])(
+  'suspends video on the second sample with %j',
+  metrics => {
+    addSamples([{ ...GOOD, ...metrics }]);
+    expect(monitor.isVideoSuspended).toBe(false);
+
+    addSamples([{ ...GOOD, ...metrics }]);
+
+    expect(monitor.isVideoSuspended).toBe(true);
+  },
+);
+
+test('suspends video when the other side does', () => {
+  monitor.addSample(GOOD, {
+    hasLocalVideo: true,
+    isRemoteVideoSuspended: true,
+  });
+
+  expect(monitor.isVideoSuspended).toBe(true);
+});
+
+test('does not suspend video for an outage', () => {
+  addSamples(repeatSample({ ...CONGESTED, isReceiving: false }, 8));
+
+  expect(monitor.isVideoSuspended).toBe(false);
+});

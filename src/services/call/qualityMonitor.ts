@@ -9,11 +9,12 @@ const POOR_COUNT_FOR_SUGGESTION = 3;
 const SUGGESTION_COOLDOWN = 60;
 // The bandwidth estimate starts at 300 kbit/s and needs this long to find the real value.
 const BANDWIDTH_WARM_UP = 10;
+const CONGESTED_COUNT_FOR_SUSPENSION = 2;
 const INITIAL_SUSPENSION = 15;
 const MAX_SUSPENSION = 120;
 
-/** Beyond any of these, video crowds out audio. */
-const CONGESTION_LIMITS = { bitrate: 60_000, lossRatio: 0.25 };
+/** Beyond any of these, video crowds out audio. Jitter rises first, as a queue fills. */
+const CONGESTION_LIMITS = { bitrate: 60_000, lossRatio: 0.25, jitterMs: 80 };
 
 export interface VideoActivity {
   /** Whether this side would send video if the network allowed it. */
@@ -32,6 +33,8 @@ export class QualityMonitor {
   private recentRatings: QualityRating[] = [];
   private remainingCooldown = 0;
   private videoSampleCount = 0;
+  private congestedSampleCount = 0;
+  private wasRemoteVideoSuspended = false;
   private remainingSuspension = 0;
   private nextSuspension = INITIAL_SUSPENSION;
 
@@ -40,7 +43,7 @@ export class QualityMonitor {
   }
 
   addSample(sample: QualitySample, activity: VideoActivity): void {
-    this.updateSuspension(sample, activity.hasLocalVideo);
+    this.updateSuspension(sample, activity);
     const isWarmedUp = this.videoSampleCount > BANDWIDTH_WARM_UP;
     const rating =
       this.isVideoSuspended || activity.isRemoteVideoSuspended
@@ -81,14 +84,26 @@ export class QualityMonitor {
   // trial that fails doubles the wait for the next.
   private updateSuspension(
     sample: QualitySample,
-    hasLocalVideo: boolean,
+    activity: VideoActivity,
   ): void {
-    if (!hasLocalVideo) {
+    // Jitter and loss show only at the receiver, whose suspension must also stop the sender.
+    const hasRemoteJustSuspended =
+      activity.isRemoteVideoSuspended && !this.wasRemoteVideoSuspended;
+    this.wasRemoteVideoSuspended = activity.isRemoteVideoSuspended;
+    this.congestedSampleCount =
+      isCongested(sample) && !this.isVideoSuspended
+        ? this.congestedSampleCount + 1
+        : 0;
+
+    if (!activity.hasLocalVideo) {
       this.videoSampleCount = 0;
       this.remainingSuspension = 0;
     } else if (this.isVideoSuspended) {
       this.remainingSuspension -= 1;
-    } else if (this.isCongested(sample)) {
+    } else if (
+      hasRemoteJustSuspended ||
+      this.congestedSampleCount >= CONGESTED_COUNT_FOR_SUSPENSION
+    ) {
       this.videoSampleCount = 0;
       this.remainingSuspension = this.nextSuspension;
       this.nextSuspension = Math.min(this.nextSuspension * 2, MAX_SUSPENSION);
@@ -99,14 +114,19 @@ export class QualityMonitor {
       }
     }
   }
+}
 
-  private isCongested({
-    bitrate = Infinity,
-    lossRatio = 0,
-  }: QualitySample): boolean {
-    return (
-      bitrate < CONGESTION_LIMITS.bitrate ||
-      lossRatio > CONGESTION_LIMITS.lossRatio
-    );
-  }
+/** An outage is not congestion: video should be there when the network returns. */
+function isCongested({
+  bitrate = Infinity,
+  lossRatio = 0,
+  jitterMs = 0,
+  isReceiving,
+}: QualitySample): boolean {
+  return (
+    isReceiving &&
+    (bitrate < CONGESTION_LIMITS.bitrate ||
+      lossRatio > CONGESTION_LIMITS.lossRatio ||
+      jitterMs > CONGESTION_LIMITS.jitterMs)
+  );
 }

@@ -57,3 +57,16 @@ test('leaves missing metrics undefined', () => {
     isReceiving: false,
   });
 });
+
+test('does not count the packets of an outage as loss after it', () => {
+  const beforeOutage = createReport({ packetsReceived: 100, packetsLost: 0 });
+
+  const sample = getLastSample(
+    beforeOutage,
+    beforeOutage,
+    createReport({ packetsReceived: 125, packetsLost: 200 }),
+    createReport({ packetsReceived: 150, packetsLost: 200 }),
+  );
+
+  expect(sample?.lossRatio).toBe(0);
+});

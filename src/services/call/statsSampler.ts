@@ -12,6 +12,7 @@ interface PacketCounts {
 /** Turns successive `getStats` reports of one peer connection into quality samples. */
 export class StatsSampler {
   private history: PacketCounts[] = [];
+  private wasReceiving = true;
 
   /** Returns null for the first report, which is the baseline of the cumulative counters. */
   createSample(report: StatsReport): QualitySample | null {
@@ -31,12 +32,22 @@ export class StatsSampler {
       return null;
     }
 
+    const isReceiving = counts.received > previous.received;
+    if (!this.wasReceiving) {
+      // The packets of an outage count as lost only now, and say nothing about the present path.
+      this.history = [counts];
+    }
+    const lossRatio = this.wasReceiving
+      ? calculateLossRatio(oldest, counts)
+      : undefined;
+    this.wasReceiving = isReceiving;
+
     return {
       roundTripMs: convertToMs(pair?.currentRoundTripTime),
-      lossRatio: calculateLossRatio(oldest, counts),
+      lossRatio,
       jitterMs: convertToMs(audio?.jitter),
       bitrate: pair?.availableOutgoingBitrate,
-      isReceiving: counts.received > previous.received,
+      isReceiving,
     };
   }
 }

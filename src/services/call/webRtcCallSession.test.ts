@@ -150,6 +150,17 @@ describe('during a call', () => {
     );
   });
 
+  test('keeps video suspended when congestion interrupts the connection', async () => {
+    setNetwork('congested');
+    await advanceSeconds(3);
+
+    setNetwork('offline');
+    setNetwork('congested');
+    await advanceSeconds(0);
+
+    expect(getSentKinds()).toEqual(AUDIO_ONLY);
+  });
+
   test('resumes video after the congestion', async () => {
     setNetwork('congested');
     await advanceSeconds(3);
