@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
-import { radius, spacing } from '../../styles/tokens';
+import { radius, spacing, typography } from '../../styles/tokens';
 
 const QUEUES = [
   { name: 'payment', route: 'PaymentQueue', icon: 'receipt-outline' },
@@ -45,12 +46,14 @@ export function QueueTiles({
           >
             <View style={styles.header}>
               <IconCircle icon={icon} />
-              <Text
-                variant="display"
-                color={itemCount > 0 ? 'primary' : 'textMuted'}
-              >
-                {formatNumber(itemCount)}
-              </Text>
+              {/* A lone Arabic zero is only a dot, so an empty queue shows a tick. */}
+              {itemCount > 0 ? (
+                <Text variant="display" color="primary">
+                  {formatNumber(itemCount)}
+                </Text>
+              ) : (
+                <Icon name="checkmark" size={24} color="success" />
+              )}
             </View>
             <View>
               <Text variant="heading">{title}</Text>
@@ -93,5 +96,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: typography.display.lineHeight,
   },
 });
