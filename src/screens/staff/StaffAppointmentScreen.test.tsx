@@ -1,0 +1,65 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { reportAbsence } from '../../../dev/testing/appointmentChanges';
+import { createVisit } from '../../../dev/testing/appointments';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
+import { setUpTestServer } from '../../../dev/testing/testServer';
+import { createDoctor, createStaff } from '../../../dev/testing/users';
+
+const server = setUpTestServer();
+
+async function findByReference(reference: string) {
+  await renderApp(server, { user: await createStaff(server) });
+  await userEvent.paste(
+    await screen.findByLabelText('Find by reference'),
+    reference,
+  );
+}
+
+test('an unknown reference finds nothing', async () => {
+  await findByReference('TM-AAAAAA');
+
+  expect(await screen.findByText('No appointment found')).toBeOnTheScreen();
+});
+
+test('an appointment without a free colleague says so', async () => {
+  const { appointment } = await createVisit(server);
+  await findByReference(` ${appointment.reference.toLowerCase()} `);
+
+  await pressButton(/Omar Fathy/);
+
+  expect(await screen.findByText(/^No other doctor/)).toBeOnTheScreen();
+});
+
+test('staff propose another doctor for an absent one', async () => {
+  await reportAbsence(await createVisit(server));
+  await createDoctor(server, { credentials: { full_name_en: 'Karim Adel' } });
+  await renderApp(server, { user: await createStaff(server) });
+
+  await pressButton('Reassign, 1 waiting');
+  await pressButton(/Doctor can’t attend/);
+  await pressButton('Propose Dr. Karim Adel');
+  await pressButton('Send proposal');
+
+  expect(
+    await screen.findByText('We proposed Dr. Karim Adel.'),
+  ).toBeOnTheScreen();
+});
+
+test('staff open a partial refund with an amount in Arabic digits', async () => {
+  const { patient, appointment } = await createVisit(server);
+  await findByReference(appointment.reference);
+  await pressButton(/Omar Fathy/);
+
+  await pressButton('Open a refund');
+  await userEvent.paste(screen.getByLabelText('Amount in EGP'), '٥٠');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Sent EGP 500');
+  await pressButton('Open refund');
+
+  await screen.findByText('Refund due');
+  const { refund } = await patient.api.get('/appointments/{id}', {
+    path: { id: appointment.id },
+  });
+  expect(refund?.amount_egp).toBe(50);
+});
