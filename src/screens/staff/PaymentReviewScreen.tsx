@@ -11,6 +11,7 @@ import {
   useStaffPayment,
   useStaffPayments,
 } from '../../services/api/staffPayments';
+import type { Schemas } from '../../services/api/types';
 import { DecisionButtons } from './DecisionButtons';
 import { LeaveItemButton } from './LeaveItemButton';
 import { PaymentEvidence } from './PaymentEvidence';
@@ -25,6 +26,12 @@ const REJECTION_PRESETS: ReasonPreset[] = [
   'wrongAmount',
   'reusedReceipt',
 ];
+
+function getTextVariant({
+  appointment,
+}: Schemas['StaffPayment']): 'refund' | 'visit' {
+  return isRefundedOnConfirmation(appointment) ? 'refund' : 'visit';
+}
 
 export function PaymentReviewScreen({
   navigation,
@@ -56,9 +63,7 @@ export function PaymentReviewScreen({
   return (
     <QueryScreen title={title} query={query} skeleton={<ReviewSkeleton />}>
       {item => {
-        const variant = isRefundedOnConfirmation(item.appointment)
-          ? 'refund'
-          : 'visit';
+        const variant = getTextVariant(item);
         const submitConfirmation = (): void =>
           confirmPayment.mutate(undefined, {
             onSuccess: () => finishReview(t(`payment.${variant}.confirmed`)),
