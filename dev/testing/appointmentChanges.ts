@@ -1,3 +1,4 @@
+import type { Schemas } from '../../src/services/api/types';
 import { submitProof, type TestVisit } from './appointments';
 import type { DevServer } from './devServer';
 import { createDoctor, createStaff, type TestUser } from './users';
@@ -15,6 +16,19 @@ export async function rejectProof(
   await staff.api.post('/staff/payments/{id}/reject', {
     path: { id: payment.id },
     body: { reason },
+  });
+}
+
+export async function changeFee(
+  doctor: TestUser,
+  feeEgp: number,
+): Promise<void> {
+  // A verified doctor's credentials have every field that the request needs.
+  const credentials = (await doctor.api.get(
+    '/me/credentials',
+  )) as Schemas['CredentialsRequest'];
+  await doctor.api.put('/me/credentials', {
+    body: { ...credentials, fee_egp: feeEgp },
   });
 }
 

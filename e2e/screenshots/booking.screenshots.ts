@@ -1,3 +1,4 @@
+import { changeFee } from '../../dev/testing/appointmentChanges';
 import { createVisit } from '../../dev/testing/appointments';
 import { createDoctor, createPatient } from '../../dev/testing/users';
 import { clickButton, setOnline, waitForText } from '../support/controls';
@@ -48,6 +49,22 @@ defineScenario(
     await stallRequests(page, /\/appointments$/);
     await clickButton(page, t('booking:confirm'));
     await capture(page, 'submitting');
+  },
+);
+
+defineScenario(
+  'changed fee',
+  async ({ server, openApp, i18n: { t }, capture }) => {
+    const doctor = await createDoctor(server);
+    const page = await openApp({ user: await createPatient(server) });
+    await clickButton(page, FIRST_SLOT);
+    await waitForText(page, t('booking:tooCloseToChange'));
+    await capture(page, 'too-close-to-change');
+
+    await changeFee(doctor, 500);
+    await clickButton(page, t('booking:confirm'));
+    await waitForText(page, /EGP 500|٥٠٠ ج/);
+    await capture(page, 'fee-changed');
   },
 );
 

@@ -72,7 +72,7 @@ export const appointments = {
     confirmed: {
       title: 'Your visit is confirmed',
       message:
-        'You can join from {{deadline}}, 10 minutes before the start. Find a quiet place with a good signal.',
+        'The call opens 10 minutes before the start: {{deadline}}. Find a quiet place with a good signal.',
     },
     joinOpen: {
       title: 'It’s time for your visit',

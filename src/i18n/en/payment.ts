@@ -48,7 +48,7 @@ export const payment = {
     label: 'Receipt',
     prompt: 'Choose a screenshot or take a photo',
     senderHint: 'The one you sent the money from.',
-    incomplete: 'Add the receipt and the number or address that you sent from.',
+    missing: 'Add the receipt of your transfer first.',
     submit: 'Send receipt',
     uploading: 'Uploading the receipt',
     sender: 'Sent from',

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Axios, AxiosError } from 'axios';
+import { changeFee } from '../../../dev/testing/appointmentChanges';
 import { createVisit } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/screenActions';
@@ -115,10 +116,7 @@ test('gives the patient their own hold when a timed-out booking is retried', asy
 test('asks again when the fee has changed', async () => {
   const { doctor } = await openFirstSlot();
   await screen.findByText(CONFIRM);
-  const credentials = await doctor.api.get('/me/credentials');
-  await doctor.api.put('/me/credentials', {
-    body: { ...(credentials as Required<typeof credentials>), fee_egp: 500 },
-  });
+  await changeFee(doctor, 500);
 
   await pressButton(CONFIRM);
 

@@ -17,6 +17,7 @@ import {
   type DayPeriod,
 } from './slotDays';
 import { SlotGrid, type SlotGridProps } from './SlotGrid';
+import { useOpenDoctors } from './useOpenDoctors';
 
 interface SlotPickerProps extends SlotGridProps {
   title?: string;
@@ -39,6 +40,7 @@ export function SlotPicker({
   ...gridProps
 }: SlotPickerProps): ReactElement {
   const { t } = useTranslation(['doctors', 'common']);
+  const openDoctors = useOpenDoctors();
   const today = getCairoDate(useServerNow(MINUTE_MS));
   const days = useMemo(() => groupSlotsByDay(slots, today), [slots, today]);
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -53,6 +55,7 @@ export function SlotPicker({
           illustration="calendar"
           title={t('slots.emptyTitle')}
           message={t('slots.emptyMessage')}
+          action={{ label: t('detail.findAnother'), onPress: openDoctors }}
         />
       )
     );

@@ -76,8 +76,9 @@ export function PaymentForm({
   const account = instructions.accounts.find(
     candidate => candidate.method === method,
   );
-  const isIncomplete =
-    !submission.isError && Object.keys(formState.errors).length > 0;
+  // The image field may be scrolled out of view, and unlike a text field it cannot take focus.
+  const isReceiptMissing =
+    !isUploading && formState.errors.proof_path?.message === 'required';
 
   return (
     <Screen
@@ -86,8 +87,8 @@ export function PaymentForm({
       footer={
         <>
           <ErrorNotice error={submission.error} />
-          {isIncomplete && (
-            <Notice tone="danger" message={t('receipt.incomplete')} />
+          {isReceiptMissing && (
+            <Notice tone="danger" message={t('receipt.missing')} />
           )}
           <Button
             label={t(isUploading ? 'receipt.uploading' : 'receipt.submit')}
