@@ -84,8 +84,3 @@ export function addToDate(
 ): string {
   return dayjs.utc(date).add(amount, unit).format(DATE_PATTERN);
 }
-
-/** Returns the age in whole years, on the Cairo date of `now`, for a YYYY-MM-DD `birthDate`. */
-export function getAgeYears(birthDate: string, now: Instant): number {
-  return toCairoWallClock(now).diff(dayjs.utc(birthDate), 'year');
-}
