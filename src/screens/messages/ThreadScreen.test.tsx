@@ -277,3 +277,16 @@ test('a closed thread stays readable and offers to book again', async () => {
   expect(screen.getByRole('button', { name: 'Book again' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(COMPOSER_LABEL)).not.toBeOnTheScreen();
 });
+
+test('an open thread is removed when the other side deletes their account', async () => {
+  const { patient, doctor, threadId } = await createThread(server);
+  await sendMessages(server, doctor, threadId, ['Get well soon']);
+  await openThread({ user: patient });
+
+  await doctor.api.delete('/me');
+
+  expect(
+    await screen.findByText('This is no longer available.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Get well soon')).not.toBeOnTheScreen();
+});

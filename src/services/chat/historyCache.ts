@@ -5,6 +5,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 
+import { isApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
@@ -61,11 +62,28 @@ export function getHistoryQueryOptions(
 ): UseQueryOptions<ThreadHistory> {
   return queryOptions({
     queryKey: getHistoryKey(threadId),
-    queryFn: ({ client }) => fetchHistory(api, client, threadId),
+    queryFn: ({ client }) =>
+      fetchHistory(api, client, threadId).catch((error: unknown) => {
+        if (
+          isApiError(error, 'not_found') ||
+          isApiError(error, 'doctor_not_verified')
+        ) {
+          discardHistory(client, threadId);
+        }
+        throw error;
+      }),
     // Structural sharing compares by index, so one new message would copy all the others.
     structuralSharing: false,
     meta: { persist: true },
   });
+}
+
+/** A failed refetch keeps its data, but a thread that is deleted or no longer readable must not stay. */
+function discardHistory(queryClient: QueryClient, threadId: string): void {
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: getHistoryKey(threadId) })
+    ?.setState({ data: undefined });
 }
 
 async function fetchHistory(

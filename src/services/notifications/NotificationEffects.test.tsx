@@ -104,15 +104,18 @@ describe('display', () => {
     expect(listDisplayedTitles(services)).toEqual([]);
   });
 
-  test('the background task keeps the session while the phone is locked', async () => {
-    const services = await startOptedIn({ user: await createPatient(server) });
+  test('the background task neither fetches nor signs out while the phone is locked', async () => {
+    const patient = await createPatient(server);
+    const services = await startOptedIn({ user: patient });
     await cleanup();
+    await createVisit(server, { patient });
     services.secureStorage.getItem.mockRejectedValueOnce(
       new Error('device is locked'),
     );
 
     await runBackgroundSync(services);
 
+    expect(listDisplayedTitles(services)).toEqual([]);
     expect(services.deviceStorage.secureItems.size).toBeGreaterThan(0);
   });
 
