@@ -15,6 +15,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--allow-loopback-in-peer-connection',
       '--disable-quic',
       '--disable-gpu',
+      '--font-render-hinting=none',
     ],
   };
 }
