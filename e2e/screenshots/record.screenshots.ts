@@ -77,5 +77,8 @@ defineScenario('record', async context => {
     i18n.t('record:careTeam.revokeConfirm'),
   );
   await press(i18n.t('record:careTeam.revokeConfirm'));
-  await captureText('12-care-team-revoked', i18n.t('record:careTeam.grant'));
+  await captureText(
+    '12-care-team-revoked',
+    i18n.t('record:careTeam.revokedOn'),
+  );
 });

@@ -44,7 +44,7 @@ export const record = {
     noAccess: 'No access',
     grantedOn: 'Access since',
     revokedOn: 'Access ended',
-    lastOpened: 'Last opened your record',
+    lastOpened: 'Last opened',
     neverOpened: 'Not yet',
     revoke: 'Revoke access',
     revokeTitle: 'Revoke access for {{name}}?',

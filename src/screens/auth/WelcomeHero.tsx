@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
@@ -13,12 +13,16 @@ import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 
 const RING_DIAMETERS = [240, 380, 520];
+/** Below this window height a smaller logo keeps both sign-in buttons in view. */
+const COMPACT_HEIGHT = 700;
+const COMPACT_LOGO_SIZE = 48;
 
 /** The brand on the teal band, with the language toggle. */
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common', 'settings']);
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const changeLocale = useChangeLocale();
   const otherLocale = useLocale() === 'ar' ? 'en' : 'ar';
   const otherLanguageName = t(`settings:languageNames.${otherLocale}`);
@@ -43,7 +47,7 @@ export function WelcomeHero(): ReactElement {
               style={[styles.ring, { width: diameter, height: diameter }]}
             />
           ))}
-          <Logo />
+          <Logo size={isCompact ? COMPACT_LOGO_SIZE : undefined} />
         </View>
         <Text role="heading" variant="display" color="onHeader" align="center">
           {t('common:appName')}
