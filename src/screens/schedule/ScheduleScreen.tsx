@@ -60,7 +60,7 @@ export function ScheduleScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             <ScheduleItem row={item} now={now} />
-            {index === 0 && <NotificationInvitation />}
+            {scope === 'upcoming' && index === 0 && <NotificationInvitation />}
           </View>
         )}
         onRefresh={() => invalidate('appointments')}
