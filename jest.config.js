@@ -18,5 +18,6 @@ module.exports = {
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
   ],
   testTimeout: 120_000,
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -45,6 +45,8 @@ export async function startDevServer(
   const environment = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     BLOB_URL: `${pathToFileURL(blobDirectory).href}?no_tmp_dir=true`,
+    // Parallel tests share PostgreSQL's default of 100 connections.
+    DATABASE_POOL_SIZE: '5',
     DEV_SEED: String(options.isSeeded ?? false),
     DEV_NOW: options.initialTime ?? INITIAL_TIME,
     PORT: '0',
