@@ -17,6 +17,16 @@ var (
 	sentDestinationColumn = encryption.Column{Table: "refunds", Name: "destination"}
 )
 
+// deferredCondition holds for a refund whose payment still pays for an upcoming or running
+// visit. A payment is refunded once, so the refund waits: a cancellation would raise its amount.
+const deferredCondition = `EXISTS (
+	SELECT FROM appointments
+	WHERE appointments.id = refunds.appointment_id AND appointments.payment_id = refunds.payment_id
+	  AND appointments.status IN ('confirmed', 'in_progress'))`
+
+// queuedCondition selects the staff's refund queue.
+const queuedCondition = "refunds.status = 'due' AND NOT " + deferredCondition
+
 // Refund is a row of refunds. A payment has at most one.
 type Refund struct {
 	ID            uuid.UUID
@@ -53,9 +63,9 @@ func (s *Store) DescribeAppointmentRefunds(tx *database.Tx, appointmentIDs ...uu
 	return s.DescribeRefunds(tx, refunds)
 }
 
-// ListDueRefunds returns up to limit due refunds past after, oldest first.
+// ListDueRefunds returns up to limit due refunds past after, oldest first, without the deferred ones.
 func (s *Store) ListDueRefunds(tx *database.Tx, after *RefundCursor, limit int) ([]Refund, error) {
-	query := tx.Where("status = 'due'").Order("created_at, id").Limit(limit)
+	query := tx.Where(queuedCondition).Order("created_at, id").Limit(limit)
 	if after != nil {
 		query = query.Where("(created_at, id) > (?, ?)", after.CreatedAt, after.ID)
 	}
@@ -66,24 +76,36 @@ func (s *Store) ListDueRefunds(tx *database.Tx, after *RefundCursor, limit int) 
 	return refunds, nil
 }
 
-// CountDueRefunds returns the number of refunds that wait to be sent.
+// CountDueRefunds returns the number of refunds that ListDueRefunds pages through.
 func (s *Store) CountDueRefunds(tx *database.Tx) (int, error) {
 	var rowCount int64
-	if err := tx.Model(&Refund{}).Where("status = 'due'").Count(&rowCount).Error; err != nil {
+	if err := tx.Model(&Refund{}).Where(queuedCondition).Count(&rowCount).Error; err != nil {
 		return 0, fmt.Errorf("count due refunds: %w", err)
 	}
 	return int(rowCount), nil
 }
 
-// FlagRefund makes the whole amount of the payment due if it is confirmed, and
-// reports whether that changed anything. A smaller refund that is still due is
-// raised to the whole amount; one that was sent stays the payment's only refund.
+// IsRefundDeferred reports whether the refund must wait for the end of its appointment.
+// A refund that is not deferred never becomes so, and its amount is final.
+func (s *Store) IsRefundDeferred(tx *database.Tx, id uuid.UUID) (bool, error) {
+	var rowCount int64
+	if err := tx.Model(&Refund{}).Where("id = ? AND "+deferredCondition, id).Count(&rowCount).Error; err != nil {
+		return false, fmt.Errorf("check deferral of refund %s: %w", id, err)
+	}
+	return rowCount > 0, nil
+}
+
+// FlagRefund makes the fee due, and reports false unless the payment is confirmed. Call it
+// once for a payment. A refund that staff opened before the start returns an overpayment,
+// so the fee is added to it; a later one is for the visit itself, and rises to the fee.
 func (s *Store) FlagRefund(tx *database.Tx, paymentID uuid.UUID) (bool, error) {
 	result := tx.Exec(`
 		INSERT INTO refunds (id, payment_id, appointment_id, patient_id, amount_egp, status, created_at)
 		SELECT ?, id, appointment_id, patient_id, amount_egp, 'due', ? FROM payments WHERE id = ? AND status = 'confirmed'
-		ON CONFLICT (payment_id) DO UPDATE SET amount_egp = excluded.amount_egp
-		WHERE refunds.status = 'due' AND refunds.amount_egp < excluded.amount_egp`, database.NewID(), tx.Now, paymentID)
+		ON CONFLICT (payment_id) DO UPDATE SET amount_egp = CASE
+			WHEN refunds.created_at < (SELECT starts_at FROM appointments WHERE id = refunds.appointment_id)
+			THEN refunds.amount_egp + excluded.amount_egp
+			ELSE greatest(refunds.amount_egp, excluded.amount_egp) END`, database.NewID(), tx.Now, paymentID)
 	if result.Error != nil {
 		return false, fmt.Errorf("flag refund of payment %s: %w", paymentID, result.Error)
 	}

@@ -86,3 +86,19 @@ func TestDeletedPatientsDetailsAreErasedOnceTheMoneyIsSettled(t *testing.T) {
 	f.assertTransferDetailsAreErased(t, payment)
 	assert.Nil(t, f.getRefund(refund).Destination)
 }
+
+func TestRefundCannotBeOpenedOnceADeletedPatientsDestinationIsErased(t *testing.T) {
+	f := newFixture(t)
+	payment := f.reject(f.submit())
+	f.deletePatient()
+
+	postRefund(f.staff, payment, 50).RequireError(http.StatusConflict, api.ErrorCodeRefundDestinationRequired)
+}
+
+func TestRefundCanBeOpenedForAProofThatOutlivedItsPatient(t *testing.T) {
+	f := newFixture(t)
+	payment := f.submit()
+	f.deletePatient()
+
+	postRefund(f.staff, f.reject(payment), 50).RequireStatus(http.StatusCreated)
+}

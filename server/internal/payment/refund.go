@@ -8,6 +8,7 @@ import (
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/apperror"
 	"tammeni.app/server/internal/audit"
+	"tammeni.app/server/internal/auth"
 	"tammeni.app/server/internal/database"
 	"tammeni.app/server/internal/ledger"
 	"tammeni.app/server/internal/normalize"
@@ -65,7 +66,8 @@ func (s *Service) GetRefund(ctx context.Context, id uuid.UUID) (api.StaffRefund,
 }
 
 // OpenRefund makes an amount of a reviewed payment due. The amount may exceed the
-// fee, since the patient may have sent too much. The appointment does not change.
+// fee, since the patient may have sent too much. The appointment does not change,
+// and the refund of a visit that is still booked joins the queue when the visit ends.
 func (s *Service) OpenRefund(ctx context.Context, staffID uuid.UUID, request api.RefundRequest) (api.StaffRefund, error) {
 	reason, err := requireText("reason", normalize.Multiline(request.Reason))
 	if err != nil {
@@ -83,6 +85,9 @@ func (s *Service) OpenRefund(ctx context.Context, staffID uuid.UUID, request api
 		if payment.Status == api.PaymentStatusSubmitted {
 			return apperror.New(api.ErrorCodeStaleState, "payment %s is not reviewed yet", payment.ID)
 		}
+		if err := s.checkCanReceiveRefund(tx, payment.PatientID); err != nil {
+			return err
+		}
 		if refund, err = s.ledger.OpenRefund(tx, payment, staffID, request.AmountEgp, reason); err != nil {
 			return err
 		}
@@ -94,12 +99,35 @@ func (s *Service) OpenRefund(ctx context.Context, staffID uuid.UUID, request api
 	return s.GetRefund(ctx, refund.ID)
 }
 
-// MarkRefundSent records that staff sent the money. The second of two gets already_refunded.
+// checkCanReceiveRefund returns refund_destination_required for a deleted patient whose
+// destination is erased, since that refund could never be sent or leave the queue.
+func (s *Service) checkCanReceiveRefund(tx *database.Tx, patientID uuid.UUID) error {
+	patient, err := auth.GetUser(tx, patientID)
+	if err != nil || patient.DeletedAt == nil {
+		return err
+	}
+	destination, err := s.ledger.FindDestination(tx, patientID)
+	if err != nil || destination != nil {
+		return err
+	}
+	return apperror.New(api.ErrorCodeRefundDestinationRequired, "patient %s is deleted and has no refund destination", patientID)
+}
+
+// MarkRefundSent records that staff sent the money. The second of two gets
+// already_refunded, and a deferred refund gets stale_state.
 func (s *Service) MarkRefundSent(ctx context.Context, id, staffID uuid.UUID) (api.StaffRefund, error) {
 	err := s.db.Transaction(ctx, func(tx *database.Tx) error {
 		refund, err := s.ledger.GetRefund(tx, id)
 		if err != nil {
 			return err
+		}
+		// This precedes the lock, which can cancel an overdue appointment and so raise the amount.
+		isDeferred, err := s.ledger.IsRefundDeferred(tx, id)
+		if err != nil {
+			return err
+		}
+		if isDeferred {
+			return apperror.New(api.ErrorCodeStaleState, "refund %s cannot be sent until appointment %s ends", id, refund.AppointmentID)
 		}
 		if _, err := s.lockForStaff(tx, refund.AppointmentID, staffID); err != nil {
 			return err

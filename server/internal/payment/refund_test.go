@@ -142,14 +142,64 @@ func TestPaymentIsRefundedAtMostOnce(t *testing.T) {
 	postRefund(f.staff, *f.reload().Payment, 50).RequireError(http.StatusConflict, api.ErrorCodeAlreadyRefunded)
 }
 
-func TestCancellationRaisesAPartialRefundThatIsStillDue(t *testing.T) {
+// refundOverpayment pays for the appointment and has staff open a refund of amountEGP.
+func (f fixture) refundOverpayment(amountEGP int) api.Refund {
+	return servertest.Decode[api.StaffRefund](postRefund(f.staff, f.confirm(f.submit()), amountEGP)).Refund
+}
+
+func TestCancellationAddsTheFeeToTheRefundOfAnOverpayment(t *testing.T) {
 	f := newFixture(t)
-	postRefund(f.staff, f.confirm(f.submit()), 50).RequireStatus(http.StatusCreated)
+	f.refundOverpayment(50)
 
 	f.cancel()
 
 	require.Equal(t, 1, f.CountRows("refunds"))
+	assert.Equal(t, servertest.DoctorFeeEGP+50, f.reload().Refund.AmountEgp)
+}
+
+func TestCancellationRaisesARefundOpenedAfterTheStartToTheFee(t *testing.T) {
+	f := newFixture(t)
+	payment := f.confirm(f.submit())
+	f.Clock.Set(f.appointment.StartsAt.Add(10 * time.Minute))
+	postRefund(f.staff, payment, 50).RequireStatus(http.StatusCreated)
+
+	f.runJobsAt(f.appointment.StartsAt.Add(time.Hour))
+
 	assert.Equal(t, servertest.DoctorFeeEGP, f.reload().Refund.AmountEgp)
+}
+
+func TestRefundCannotBeSentWhileItsVisitIsBooked(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+
+	markSent(f.staff, f.refundOverpayment(50)).RequireError(http.StatusConflict, api.ErrorCodeStaleState)
+}
+
+func TestRefundIsNotQueuedWhileItsVisitIsBooked(t *testing.T) {
+	f := newFixture(t)
+
+	f.refundOverpayment(50)
+
+	assert.Empty(t, f.getRefundQueue("").Items)
+	assert.Zero(t, servertest.Decode[api.StaffSummary](f.staff.Get("/staff/summary")).RefundCount)
+}
+
+func TestRefundJoinsTheQueueWhenItsVisitEnds(t *testing.T) {
+	f := newFixture(t)
+	refund := f.refundOverpayment(50)
+
+	f.HoldVisit(f.patient, f.doctor, f.appointment)
+
+	assert.Equal(t, refund, f.getRefundQueue("").Items[0].Refund)
+}
+
+func TestRefundOfARejectedAttemptCanBeSentWhileTheVisitIsBooked(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+	refund := servertest.Decode[api.StaffRefund](postRefund(f.staff, f.reject(f.submit()), 40)).Refund
+	f.confirm(f.submit())
+
+	markSent(f.staff, refund).RequireStatus(http.StatusOK)
 }
 
 func TestRefundOfARejectedAttemptLeavesTheNextOneRefundable(t *testing.T) {
@@ -165,7 +215,8 @@ func TestRefundDecisionsAreAudited(t *testing.T) {
 	f := newFixture(t)
 	f.saveDestination(walletDestination)
 
-	refund := servertest.Decode[api.StaffRefund](postRefund(f.staff, f.confirm(f.submit()), 50)).Refund
+	refund := f.refundOverpayment(50)
+	f.cancel()
 	markSent(f.staff, refund).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []string{"refund.open", "refund.send"}, f.ListAuditedActions(f.staff, refund.ID))
