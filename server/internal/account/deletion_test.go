@@ -186,3 +186,14 @@ func TestBothSidesCanDeleteAtOnce(t *testing.T) {
 
 	assert.Equal(t, map[api.ErrorCode]int{"": 2}, servertest.CountByErrorCode(responses))
 }
+
+func TestDeletionDoesNotDeadlockWithProfileSaves(t *testing.T) {
+	t.Parallel()
+	patient := servertest.New(t).NewVisit(api.AppointmentStatusConfirmed).Patient
+	saveProfile := func() *servertest.Response { return patient.Put("/me/patient-profile", servertest.NewProfileRequest()) }
+
+	responses := servertest.SendConcurrently(func() *servertest.Response { return patient.Delete("/me") }, saveProfile, saveProfile, saveProfile)
+
+	responses[0].RequireStatus(http.StatusNoContent)
+	assert.NotContains(t, servertest.CountByErrorCode(responses), api.ErrorCodeInternalError)
+}

@@ -30,6 +30,10 @@ func NewService(db *database.DB, keyring *encryption.Keyring) *Service {
 func (s *Service) Save(ctx context.Context, userID uuid.UUID, request api.PatientProfileRequest) (Profile, error) {
 	var profile Profile
 	err := s.db.Transaction(ctx, func(tx *database.Tx) error {
+		// The profile's lock precedes the user's, as in the account's deletion.
+		if err := s.Lock(tx, userID); err != nil && !apperror.HasCode(err, api.ErrorCodeProfileRequired) {
+			return err
+		}
 		if err := auth.LockRole(tx, userID, auth.RolePatient); err != nil {
 			return err
 		}
