@@ -16,7 +16,7 @@ import (
 // The word lists hold normalized spellings.
 var (
 	// stopWords are titles and filler words that identify no doctor or specialty.
-	stopWords = strings.Fields(`د دكتور دكتوره الدكتور الدكتوره طبيب طبيبه ا استاذ استاذه اخصايي اخصاييه
+	stopWords = strings.Fields(`د دكتور دكتوره طبيب طبيبه ا استاذ استاذه اخصايي اخصاييه
 		استشاري استشاريه طب امراض و dr doctor prof professor specialist consultant and`)
 	// leadingParticles start a compound name that is written with or without a space.
 	leadingParticles = strings.Fields("عبد ابو abd abdel abdul abo abou abu al el")
@@ -46,7 +46,7 @@ func BuildSearchText(texts ...string) string {
 // A term holds only letters and digits, so it is safe inside a LIKE pattern.
 func ParseSearchTerms(query string) []string {
 	words := slices.DeleteFunc(splitWords(query), func(word string) bool {
-		return slices.Contains(stopWords, word)
+		return slices.Contains(stopWords, trimDefiniteArticle(word))
 	})
 	terms := joinCompoundNames(words)
 	for index, term := range terms {
@@ -71,10 +71,15 @@ func BuildSearchCondition(tx *database.Tx, query string) (clause.Expr, error) {
 	for index, specialty := range specialties {
 		searchTexts[index] = BuildSearchText(specialty.NameAr, specialty.NameEn, specialty.SearchWords)
 	}
-	for _, term := range terms {
+	for termIndex, term := range terms {
+		// Arabic joins the conjunction و to the next word, as in "نسا وولادة".
+		withoutConjunction := term
+		if termIndex > 0 {
+			withoutConjunction = trimDefiniteArticle(strings.TrimPrefix(term, "و"))
+		}
 		specialtyIDs := pq.Int64Array{}
 		for index, searchText := range searchTexts {
-			if strings.Contains(searchText, " "+term) {
+			if strings.Contains(searchText, " "+term) || strings.Contains(searchText, " "+withoutConjunction) {
 				specialtyIDs = append(specialtyIDs, int64(specialties[index].ID))
 			}
 		}
@@ -111,10 +116,13 @@ func joinCompoundNames(words []string) []string {
 	return joined
 }
 
+// trimDefiniteArticle removes ال, and لل, which is the article after the preposition "for".
 func trimDefiniteArticle(word string) string {
 	const minimumStemLength = 2
-	if stem, found := strings.CutPrefix(word, "ال"); found && utf8.RuneCountInString(stem) >= minimumStemLength {
-		return stem
+	for _, article := range []string{"ال", "لل"} {
+		if stem, found := strings.CutPrefix(word, article); found && utf8.RuneCountInString(stem) >= minimumStemLength {
+			return stem
+		}
 	}
 	return word
 }

@@ -1,6 +1,7 @@
 package doctor_test
 
 import (
+	"net/url"
 	"strings"
 	"testing"
 	"unicode"
@@ -8,7 +9,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/doctor"
+	"tammeni.app/server/internal/servertest"
 )
 
 func matchesName(query, name string) bool {
@@ -40,6 +43,8 @@ func TestSearchMatchesSpellingVariants(t *testing.T) {
 		{"first word of a compound", "علاء", "علاء الدين"},
 		{"added article", "الشريف", "شريف"},
 		{"omitted article", "شريف", "الشريف"},
+		{"article after a preposition", "دكتور للقلب", "قلب"},
+		{"filler word with an article", "طبيب الأمراض الجلدية", "جلدية"},
 		{"Arabic title", "د/ منى", "منى"},
 		{"English title", "Dr. mona", "Mona"},
 		{"English compound", "abdel rahman", "Abdelrahman"},
@@ -57,6 +62,17 @@ func TestSearchMatchesSpellingVariants(t *testing.T) {
 func TestSearchKeepsDistinctNamesApart(t *testing.T) {
 	for query, name := range map[string]string{"علا": "علاء", "علاء": "علا", "علي": "إسماعيل", "منى": "أيمن يوسف"} {
 		assert.False(t, matchesName(query, name), "query %s, name %s", query, name)
+	}
+}
+
+func TestSpecialtyIsFoundByWordsJoinedWithAConjunction(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	s.NewVerifiedDoctor(func(r *api.CredentialsRequest) { r.SpecialtyID = servertest.DermatologyID })
+	patient := s.NewPatient()
+
+	for _, query := range []string{"جلدية وتناسلية", "دكتورة البشرة والشعر"} {
+		assert.Len(t, servertest.Decode[api.DoctorList](patient.Get("/doctors?query="+url.QueryEscape(query))).Items, 1, query)
 	}
 }
 

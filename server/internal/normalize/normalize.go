@@ -46,7 +46,11 @@ func Digits(text string) string {
 // Phone returns text as an E.164 number, and false if it is not an assignable
 // number. A number without a country code is Egyptian.
 func Phone(text string) (string, bool) {
-	text = Digits(Line(text))
+	text = strings.Join(strings.FieldsFunc(Digits(text), func(character rune) bool { return !isVisible(character) }), "")
+	// In a right-to-left field, a plus sign typed last is displayed before the digits.
+	if digits, found := strings.CutSuffix(text, "+"); found {
+		text = "+" + digits
+	}
 	// The parser would convert letters to keypad digits or to an extension.
 	if strings.ContainsFunc(text, unicode.IsLetter) {
 		return "", false
@@ -59,8 +63,12 @@ func Phone(text string) (string, bool) {
 }
 
 // removeInvisibleCharacters drops bidi marks and control characters such as
-// NUL. It keeps white space, and the joiners that emoji and Persian text need.
+// NUL. It keeps white space, and the joiners that emoji and Persian text need,
+// unless the text has nothing visible.
 func removeInvisibleCharacters(text string) string {
+	if !strings.ContainsFunc(text, isVisible) {
+		return ""
+	}
 	return strings.Map(func(character rune) rune {
 		switch {
 		case unicode.IsSpace(character):
@@ -72,4 +80,9 @@ func removeInvisibleCharacters(text string) string {
 			return character
 		}
 	}, text)
+}
+
+func isVisible(character rune) bool {
+	return !unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf,
+		unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }

@@ -18,6 +18,7 @@ func TestLine(t *testing.T) {
 		"keeps emoji joiners":             {"👩\u200d⚕\ufe0f", "👩\u200d⚕\ufe0f"},
 		"keeps markup as text":            {"<b>'x'</b>", "<b>'x'</b>"},
 		"replaces invalid UTF-8":          {"a\xffb", "a\ufffdb"},
+		"empties lone joiners":            {"\u200d \ufe0f\u2060\u3164", ""},
 		"empties invisible text":          {"\u200b\ufeff \u200e", ""},
 	} {
 		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, normalize.Line(test.input)) })
@@ -39,6 +40,8 @@ func TestPhoneAcceptsUsualSpellings(t *testing.T) {
 		"00201012345678":       "+201012345678",
 		"٠١٠١٢٣٤٥٦٧٨":          "+201012345678",
 		"010\u200e1234-5678 ":  "+201012345678",
+		"010\u200c12345678":    "+201012345678",
+		"966501234567+":        "+966501234567",
 		"+966 50 123 4567":     "+966501234567",
 		"\u202a+447400123456 ": "+447400123456",
 	} {

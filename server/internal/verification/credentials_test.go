@@ -96,6 +96,34 @@ func TestTypedCredentialsAreNormalized(t *testing.T) {
 	assert.Equal(t, []api.Language{api.LanguageAr}, *saved.Languages)
 }
 
+func TestTitlesBeforeANameAreDropped(t *testing.T) {
+	t.Parallel()
+	doctor := servertest.New(t).NewUser(auth.RoleDoctor)
+
+	for typed, expected := range map[string]string{
+		"دكتور/ دينا":       "دينا",
+		"الدكتورة/ منى":     "منى",
+		"ا.د. أحمد":         "أحمد",
+		"دكتوره دينا":       "دينا",
+		"أ.د/ أدهم":         "أدهم",
+		"أستاذ دكتور أحمد":  "أحمد",
+		`د\ داليا`:          "داليا",
+		"Prof. Dr. Dr Drew": "Drew",
+	} {
+		saved := servertest.Decode[api.Credentials](doctor.Put("/me/credentials/draft", api.CredentialsDraft{FullNameAr: &typed}))
+
+		assert.Equal(t, expected, *saved.FullNameAr, typed)
+	}
+}
+
+func TestNameWithoutALetterIsRefused(t *testing.T) {
+	t.Parallel()
+	doctor := servertest.New(t).NewUser(auth.RoleDoctor)
+	request := doctor.NewCredentialsRequest(func(r *api.CredentialsRequest) { r.FullNameEn = "123 😀" })
+
+	doctor.Put("/me/credentials", request).RequireFieldError("full_name_en", api.FieldErrorCodeInvalid)
+}
+
 func TestInvalidCredentialsAreRefusedAtTheirField(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t)

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"github.com/google/uuid"
 
@@ -16,8 +17,8 @@ import (
 
 var (
 	syndicateNumberPattern = regexp.MustCompile(`^[0-9]{1,8}$`)
-	// titlePattern matches a leading title, which the app adds by itself.
-	titlePattern = regexp.MustCompile(`(?i)^((dr|د) ?[./] ?|(dr|doctor|د|دكتور|دكتورة|الدكتور|الدكتورة) )`)
+	// titlePattern matches leading titles, such as "دكتور/" and "Prof. Dr.". The app adds its own.
+	titlePattern = regexp.MustCompile(`(?i)^((dr|doctor|prof|professor|([أا][ .]*)?د|(ال)?دكتور[ةه]?|(ال)?[أا]ستاذ[ةه]?)[ ./\\:]+)+`)
 )
 
 // credentials is everything that a doctor has saved.
@@ -143,6 +144,11 @@ func validateCredentials(tx *database.Tx, row doctor.Doctor) error {
 	fields := apperror.Fields{}
 	if !syndicateNumberPattern.MatchString(row.SyndicateNo) {
 		fields["syndicate_no"] = api.FieldErrorCodeInvalid
+	}
+	for field, name := range map[string]string{"full_name_ar": row.FullNameAr, "full_name_en": row.FullNameEn} {
+		if !strings.ContainsFunc(name, unicode.IsLetter) {
+			fields[field] = api.FieldErrorCodeInvalid
+		}
 	}
 	for field, value := range map[string]string{
 		"full_name_ar":       row.FullNameAr,

@@ -16,7 +16,7 @@ INSERT INTO specialties (id, slug, name_ar, name_en, search_words) VALUES
     (3, 'cardiology', 'قلب وأوعية دموية', 'Cardiology',
      'أوعية ضغط شرايين خفقان كوليسترول cardiologist heart blood pressure palpitations cholesterol'),
     (4, 'dermatology', 'جلدية', 'Dermatology',
-     'جلد بشرة شعر حبوب حب شباب حساسية إكزيما صدفية أظافر dermatologist skin hair acne rash eczema nails'),
+     'جلد تناسلية بشرة شعر حبوب حب شباب حساسية إكزيما صدفية أظافر dermatologist skin hair acne rash eczema nails'),
     (5, 'psychiatry', 'طب نفسي', 'Psychiatry',
      'نفسية نفساني اكتئاب قلق توتر أرق نوم وسواس إدمان psychiatrist mental depression anxiety stress sleep addiction'),
     (6, 'nutrition', 'تغذية علاجية', 'Clinical nutrition',
