@@ -23,6 +23,7 @@ import (
 	"tammeni.app/server/dev/identityfake"
 	"tammeni.app/server/dev/pushfake"
 	"tammeni.app/server/dev/sample"
+	"tammeni.app/server/dev/seed"
 	"tammeni.app/server/internal/clock/clocktest"
 	"tammeni.app/server/internal/config"
 	"tammeni.app/server/internal/server"
@@ -79,7 +80,7 @@ func run(ctx context.Context) (err error) {
 	defer func() { err = errors.Join(err, node.Close()) }()
 
 	if devSettings.ShouldSeed {
-		if err := loadSampleData(ctx, node.Services, devClock); err != nil {
+		if err := seed.Run(ctx, node.Services, devClock); err != nil {
 			return err
 		}
 	}
