@@ -807,6 +807,10 @@ paths:
         Locks the outcome and publishes it to the patient's record.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - name: updated_at
+          in: query
+          description: The `updated_at` of the draft as previewed. A draft saved since then gets `stale_state`.
+          schema: { type: string, format: date-time }
       responses:
         '200':
           description: OK

@@ -3,6 +3,7 @@ package outcome
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	openapitypes "github.com/oapi-codegen/runtime/types"
@@ -45,9 +46,13 @@ func (s *Service) SaveDraft(ctx context.Context, doctorID, appointmentID uuid.UU
 
 // Sign locks a draft and publishes it to the patient's record. Only its author may
 // call it, after both sides joined the visit. A second call returns outcome_signed.
-func (s *Service) Sign(ctx context.Context, doctorID, outcomeID uuid.UUID) (api.Outcome, error) {
+// It returns stale_state if expectedUpdatedAt is set and the draft was saved since.
+func (s *Service) Sign(ctx context.Context, doctorID, outcomeID uuid.UUID, expectedUpdatedAt *time.Time) (api.Outcome, error) {
 	var signed api.Outcome
 	err := s.changeDraft(ctx, doctorID, outcomeID, func(tx *database.Tx, author doctor.Doctor, row outcomeRow) error {
+		if expectedUpdatedAt != nil && !row.UpdatedAt.Equal(*expectedUpdatedAt) {
+			return apperror.New(api.ErrorCodeStaleState, "outcome %s was saved after updated_at", outcomeID)
+		}
 		visit, err := booking.GetForParticipant(tx, row.AppointmentID, doctorID)
 		if err != nil {
 			return err

@@ -2,6 +2,7 @@ package outcome_test
 
 import (
 	"net/http"
+	"net/url"
 	"testing"
 	"time"
 
@@ -124,6 +125,20 @@ func TestSigningWaitsForBothSidesToJoin(t *testing.T) {
 	visit.Doctor.Post(signPath, nil).RequireError(http.StatusConflict, api.ErrorCodeOutcomeNotAllowed)
 	visit.Patient.Post(joinPath, nil).RequireStatus(http.StatusOK)
 	visit.Doctor.Post(signPath, nil).RequireStatus(http.StatusOK)
+}
+
+func TestSigningRefusesDraftSavedAfterPreview(t *testing.T) {
+	t.Parallel()
+	s, visit := newCompletedVisit(t)
+	buildSignPath := func(draft api.Outcome) string {
+		return buildOutcomePath(draft) + "/sign?updated_at=" + url.QueryEscape(draft.UpdatedAt.Format(time.RFC3339Nano))
+	}
+	previewed := saveDraft(visit, servertest.NewOutcomeRequest())
+	s.Clock.Set(previewed.UpdatedAt.Add(time.Microsecond))
+	latest := saveDraft(visit, api.OutcomeRequest{Diagnosis: "Saved on another device", Prescriptions: []api.Prescription{}})
+
+	visit.Doctor.Post(buildSignPath(previewed), nil).RequireError(http.StatusConflict, api.ErrorCodeStaleState)
+	visit.Doctor.Post(buildSignPath(latest), nil).RequireStatus(http.StatusOK)
 }
 
 func TestSigningNeedsDiagnosisAndDrugs(t *testing.T) {

@@ -42,7 +42,7 @@ func (h *Handler) SignOutcome(ctx context.Context, request api.SignOutcomeReques
 	if err != nil {
 		return nil, err
 	}
-	outcome, err := h.service.Sign(ctx, caller.UserID, request.ID)
+	outcome, err := h.service.Sign(ctx, caller.UserID, request.ID, request.Params.UpdatedAt)
 	return api.SignOutcome200JSONResponse(outcome), err
 }
 
