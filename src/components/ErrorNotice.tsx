@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import { Notice } from './Notice';
@@ -17,7 +16,6 @@ export function ErrorNotice({
   useEffect(() => {
     if (message) {
       haptics.triggerFeedback('error');
-      AccessibilityInfo.announceForAccessibility(message);
     }
   }, [haptics, message]);
 

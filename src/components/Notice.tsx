@@ -6,6 +6,7 @@ import { radius, spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -33,6 +34,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

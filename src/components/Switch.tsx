@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 import { useTheme } from '../styles/theme';
 import { spacing } from '../styles/tokens';
 
@@ -20,7 +20,8 @@ export function Switch({
   const { colors } = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
@@ -28,6 +29,12 @@ export function Switch({
       trackColor={{ false: colors.inputBorder, true: colors.accent }}
       thumbColor={colors.onHeader}
       ios_backgroundColor={colors.inputBorder}
+      style={styles.switch}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS defaults to `flex-start`, which overrides the row's alignment.
+  switch: { alignSelf: 'center' },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -7,7 +8,7 @@ import { useDirection } from '../i18n/locale';
 import type { ColorName } from '../styles/colors';
 import { useTheme } from '../styles/theme';
 import { typography, type TextVariant } from '../styles/tokens';
-import { getTextDirection } from '../utils/text';
+import { forceTextDirection, getTextDirection } from '../utils/text';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,6 +27,7 @@ export function Text({
   align,
   direction,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +35,7 @@ export function Text({
   const writingDirection =
     direction === 'content'
       ? getTextDirection(
-          typeof props.children === 'string' ? props.children : '',
+          typeof children === 'string' ? children : '',
           layoutDirection,
         )
       : (direction ?? layoutDirection);
@@ -53,6 +55,11 @@ export function Text({
         },
         style,
       ]}
-    />
+    >
+      {/* Android ignores `writingDirection` and takes the direction of the first letter. */}
+      {Platform.OS === 'android' && typeof children === 'string'
+        ? forceTextDirection(children, writingDirection)
+        : children}
+    </NativeText>
   );
 }

@@ -22,8 +22,7 @@ export function TextInput({
   const layoutDirection = useDirection();
   const writingDirection =
     direction ?? getTextDirection(props.value ?? '', layoutDirection);
-  const opposesLayout =
-    direction === undefined && writingDirection !== layoutDirection;
+  const alignmentDirection = direction ? layoutDirection : writingDirection;
   return (
     <NativeTextInput
       maxFontSizeMultiplier={2}
@@ -34,7 +33,8 @@ export function TextInput({
         styles.input,
         {
           color: colors.text,
-          textAlign: opposesLayout ? 'end' : 'start',
+          // eslint-disable-next-line no-restricted-syntax -- In an input, `start` is always left on iOS, and no platform mirrors `left` and `right`.
+          textAlign: alignmentDirection === 'rtl' ? 'right' : 'left',
           writingDirection,
         },
         style,

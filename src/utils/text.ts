@@ -22,6 +22,14 @@ export function getTextDirection(text: string, fallback: Direction): Direction {
   return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
 }
 
+/** Prefixes a bidi mark if the first letter of `text` would not give its paragraph `direction`. */
+export function forceTextDirection(text: string, direction: Direction): string {
+  if (text === '' || getTextDirection(text, 'ltr') === direction) {
+    return text;
+  }
+  return `${direction === 'rtl' ? '\u200F' : '\u200E'}${text}`;
+}
+
 /** Keeps a phone number or a reference in order inside an Arabic sentence. For display only. */
 export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
 import { spacing } from '../../styles/tokens';
 import { Text } from '../Text';
+import { useIosAnnouncement } from '../useIosAnnouncement';
 
 /** The props that every react-hook-form field takes. `Output` is the schema's parsed type. */
 export interface FieldProps<Values extends FieldValues, Output = Values> {
@@ -41,6 +42,7 @@ export function FieldFrame({
   const { t } = useTranslation();
   const getFieldErrorMessage = useFieldErrorMessage();
   const note = error ? getFieldErrorMessage(error.message) : hint;
+  useIosAnnouncement(error && [label, note].filter(Boolean).join(': '));
   return (
     <View style={styles.frame}>
       {label ? (
