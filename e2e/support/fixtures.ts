@@ -12,6 +12,7 @@ import {
 } from '../../dev/testing/devServer';
 import type { TestUser } from '../../dev/testing/users';
 import type { Locale } from '../../src/services/device/locale';
+import { installColorSchemeRelay } from './colorScheme';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -69,6 +70,7 @@ async function createPhonePage(browser: Browser): Promise<Page> {
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
   });
   const page = await context.newPage();
+  await installColorSchemeRelay(page);
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top: 47, bottom: 34 },

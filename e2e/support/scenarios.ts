@@ -7,6 +7,7 @@ import type { i18n } from 'i18next';
 import type { DevServer, DevServerOptions } from '../../dev/testing/devServer';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Locale } from '../../src/services/device/locale';
+import { setColorScheme } from './colorScheme';
 import { expect, PHONE_VIEWPORT, test, type OpenApp } from './fixtures';
 
 export const SCREENSHOT_DIRECTORY = path.resolve('screenshots');
@@ -65,7 +66,7 @@ async function captureState(page: Page, state: State): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await waitForFrames(page, SETTLE_FRAME_COUNT);
       const variant = `${locale}-${colorScheme}-${viewport.width}`;
       await page.screenshot({
