@@ -173,7 +173,7 @@ func (s *seeder) buildSigningStep(request api.OutcomeRequest) step {
 		if err != nil {
 			return err
 		}
-		_, err = s.services.Outcomes.Sign(ctx, appointment.DoctorID, draft.ID)
+		_, err = s.services.Outcomes.Sign(ctx, appointment.DoctorID, draft.ID, nil)
 		return err
 	}
 }
