@@ -3,7 +3,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -14,17 +13,17 @@ import { useApi } from '../../contexts/ApiContext';
 import {
   cachePage,
   fetchOlderMessages,
+  getCachedThreads,
   getHistoryQueryOptions,
   MESSAGE_PAGE_SIZE,
   threadListKey,
   updateCachedHistory,
+  type ThreadPages,
 } from '../chat/historyCache';
 import { keepNewestMessages, type ThreadHistory } from '../chat/threadHistory';
 import { cursorPaging, flattenPages } from './paging';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
-
-type ThreadPages = InfiniteData<Schemas['ThreadList'], unknown>;
 
 function useThreadPages<Selection>(
   select: (pages: ThreadPages) => Selection,
@@ -64,7 +63,7 @@ export function useParticipantThreadId(
       return cachePage(queryClient, page).thread.id;
     },
     initialData: () =>
-      flattenPages(queryClient.getQueryData<ThreadPages>(threadListKey)).find(
+      getCachedThreads(queryClient).find(
         thread =>
           thread.doctor.id === participantId ||
           thread.patient.id === participantId,

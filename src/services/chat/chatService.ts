@@ -5,6 +5,7 @@ import type { ActiveSession } from '../session/activeSession';
 import {
   getCachedHistory,
   requestCatchUp,
+  startHistoryEviction,
   threadListKey,
   updateCachedHistory,
 } from './historyCache';
@@ -61,7 +62,6 @@ export function createChatService(
   const queue = createMessageQueue({
     socket,
     storage,
-
     uploadImage: (uri, onProgress) =>
       uploadImage(api, services.images, {
         uri,
@@ -83,6 +83,7 @@ export function createChatService(
       const stopFunctions = [
         socket.on('message:new', applyMessage),
         socket.on('message:read', applyRead),
+        startHistoryEviction(queryClient),
         queue.start(),
       ];
       return () => {

@@ -1,12 +1,15 @@
 import {
+  matchQuery,
   queryOptions,
+  type InfiniteData,
   type QueryClient,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 
-import { isApiError } from '../api/apiError';
+import { isAccessError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
+import { flattenPages } from '../api/paging';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 import {
@@ -19,10 +22,20 @@ import {
 export const MESSAGE_PAGE_SIZE = 40;
 const CATCH_UP_PAGE_SIZE = 100;
 
-export const threadListKey = [...queryKeys.threads, 'list'] as const;
+export type ThreadPages = InfiniteData<Schemas['ThreadList'], unknown>;
 
-export function getHistoryKey(threadId: string): QueryKey {
-  return [...queryKeys.threads, 'history', threadId];
+export const threadListKey = [...queryKeys.threads, 'list'] as const;
+const historyRootKey = [...queryKeys.threads, 'history'] as const;
+
+function getHistoryKey(threadId: string): QueryKey {
+  return [...historyRootKey, threadId];
+}
+
+/** Returns the threads on the loaded pages of the list. */
+export function getCachedThreads(
+  queryClient: QueryClient,
+): Schemas['Thread'][] {
+  return flattenPages(queryClient.getQueryData<ThreadPages>(threadListKey));
 }
 
 export function getCachedHistory(
@@ -64,10 +77,7 @@ export function getHistoryQueryOptions(
     queryKey: getHistoryKey(threadId),
     queryFn: ({ client }) =>
       fetchHistory(api, client, threadId).catch((error: unknown) => {
-        if (
-          isApiError(error, 'not_found') ||
-          isApiError(error, 'doctor_not_verified')
-        ) {
+        if (isAccessError(error)) {
           discardHistory(client, threadId);
         }
         throw error;
@@ -84,6 +94,32 @@ function discardHistory(queryClient: QueryClient, threadId: string): void {
     .getQueryCache()
     .find({ queryKey: getHistoryKey(threadId) })
     ?.setState({ data: undefined });
+}
+
+/**
+ * After each fetch of the thread list, removes the histories that are neither in it nor in use. Only a
+ * history on screen is refetched, so nothing else would reveal that its thread was deleted.
+ *
+ * @returns The function that stops it.
+ */
+export function startHistoryEviction(queryClient: QueryClient): () => void {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      matchQuery({ queryKey: threadListKey }, event.query)
+    ) {
+      const listedIds = new Set<unknown>(
+        getCachedThreads(queryClient).map(thread => thread.id),
+      );
+      queryClient.removeQueries({
+        queryKey: historyRootKey,
+        type: 'inactive',
+        fetchStatus: 'idle',
+        predicate: query => !listedIds.has(query.queryKey.at(-1)),
+      });
+    }
+  });
 }
 
 async function fetchHistory(

@@ -131,6 +131,16 @@ test('keeps a refused message with its code and sends the next one', async () =>
   ]);
 });
 
+test('drops a message whose thread was deleted', async () => {
+  const { queue, emit } = startQueue();
+  emit.mockRejectedValueOnce(buildError('not_found'));
+
+  queue.enqueue(THREAD_ID, { body: 'A' });
+  await jest.runAllTimersAsync();
+
+  expect(queue.messages.getValue()).toEqual([]);
+});
+
 test('uploads an image once when its send is retried', async () => {
   const { queue, emit, uploadImage } = startQueue();
   emit.mockRejectedValueOnce(buildError('network'));

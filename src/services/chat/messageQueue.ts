@@ -67,6 +67,11 @@ export interface MessageQueueOptions {
   onStorageError: (error: unknown) => void;
 }
 
+/** An error with an HTTP status comes from the upload, which knows no thread. */
+function isMissingThreadError(error: unknown): boolean {
+  return isApiError(error, 'not_found') && error.status === undefined;
+}
+
 export function createMessageQueue(options: MessageQueueOptions): MessageQueue {
   const { socket, storage } = options;
   const messages = createObservable<QueuedMessage[]>([]);
@@ -160,7 +165,12 @@ export function createMessageQueue(options: MessageQueueOptions): MessageQueue {
       if (TRANSIENT_CODES.has(code)) {
         return false;
       }
-      updateMessage(message.clientMessageId, { refusalCode: code });
+      if (isMissingThreadError(error)) {
+        // No screen could show the message or offer to remove it.
+        removeMessage(message.clientMessageId);
+      } else {
+        updateMessage(message.clientMessageId, { refusalCode: code });
+      }
       options.onRefused(message);
     }
     return true;
