@@ -2,9 +2,8 @@ import { createI18n } from '../../i18n/createI18n';
 import type { Services } from '../services';
 import { openBackgroundSession } from '../session/openBackgroundSession';
 import type { UserStorage } from '../session/userStorage';
-import type { DeviceContext } from './deviceContext';
+import { areNotificationsEnabled, type DeviceContext } from './deviceContext';
 import { displayMissedNotifications } from './display';
-import { readNotificationSettings } from './preference';
 import { fetchUpcomingAppointments, scheduleReminders } from './reminders';
 
 const CLOCK_OFFSET_KEY = 'clockOffsetMs';
@@ -27,11 +26,6 @@ export async function runBackgroundSync(services: Services): Promise<void> {
     return;
   }
   const { api, storage, user, locale } = session;
-  if (
-    (await readNotificationSettings(services, storage)).status !== 'enabled'
-  ) {
-    return;
-  }
   const context: DeviceContext = {
     services,
     api,
@@ -39,6 +33,9 @@ export async function runBackgroundSync(services: Services): Promise<void> {
     role: user.role,
     i18n: createI18n(locale),
   };
+  if (!(await areNotificationsEnabled(context))) {
+    return;
+  }
   await displayMissedNotifications(context);
 
   if (user.role !== null) {

@@ -26,14 +26,23 @@ export function runDeviceTask(
   task: () => Promise<void>,
 ): Promise<void> {
   const result = lastTask.then(async () => {
-    const { status } = await readNotificationSettings(
-      context.services,
-      context.storage,
-    );
-    if (status === 'enabled') {
-      await task();
+    if (!(await areNotificationsEnabled(context))) {
+      return;
+    }
+    await task();
+    // A sign-out or an opt-out during the task cleared the device before the task had finished.
+    if (!(await areNotificationsEnabled(context))) {
+      await context.services.localNotifications.cancelAllNotifications();
     }
   });
   lastTask = result.catch(() => undefined);
   return result;
+}
+
+export async function areNotificationsEnabled({
+  services,
+  storage,
+}: DeviceContext): Promise<boolean> {
+  const { status } = await readNotificationSettings(services, storage);
+  return status === 'enabled';
 }

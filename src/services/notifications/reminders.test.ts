@@ -1,5 +1,18 @@
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../../dev/testing/createFakeServices';
+import { createI18n } from '../../i18n/createI18n';
+import { createApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
-import { deriveReminders } from './reminders';
+import { generateEncryptionKey } from '../session/cipher';
+import {
+  createUserStorage,
+  type ClosableUserStorage,
+} from '../session/userStorage';
+import type { DeviceContext } from './deviceContext';
+import { writeNotificationPreference } from './preference';
+import { deriveReminders, scheduleReminders } from './reminders';
 
 const NOW = Date.parse('2027-03-07T09:00:00+02:00');
 
@@ -63,4 +76,58 @@ test('the count stays under the 50 triggers that Android allows', () => {
   );
 
   expect(deriveReminders(appointments, 'doctor', NOW).length).toBeLessThan(50);
+});
+
+describe('scheduleReminders', () => {
+  let services: FakeServices;
+  let storage: ClosableUserStorage;
+  let context: DeviceContext;
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: NOW });
+    services = createFakeServices({ apiUrl: '' });
+    services.permissions.setStatus('notifications', 'granted');
+    storage = createUserStorage(services.storage, generateEncryptionKey());
+    await writeNotificationPreference(storage, {
+      isEnabled: true,
+      pushToken: 'token',
+    });
+    context = {
+      services,
+      storage,
+      api: createApiClient({ baseUrl: '' }),
+      role: 'patient',
+      i18n: createI18n('en'),
+    };
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('keeps a trigger that the system is late to fire', async () => {
+    await scheduleReminders(context, [hold], 0);
+    jest.setSystemTime(Date.parse('2027-03-08T08:05:00+02:00'));
+
+    await scheduleReminders(context, [hold], 0);
+
+    expect(services.localNotifications.getScheduled()).toHaveLength(1);
+  });
+
+  test('cancels the trigger of an earlier time when the new one has just passed', async () => {
+    await scheduleReminders(context, [hold], 0);
+    const movedHold = { ...hold, hold_expires_at: '2027-03-07T09:55:00+02:00' };
+
+    await scheduleReminders(context, [movedHold], 0);
+
+    expect(services.localNotifications.getScheduled()).toEqual([]);
+  });
+
+  test('leaves no reminder after a sign-out during the scheduling', async () => {
+    const { localNotifications } = services;
+    jest
+      .spyOn(localNotifications, 'getScheduledIds')
+      .mockImplementationOnce(() => storage.close().then(() => []));
+
+    await scheduleReminders(context, [buildAppointment()], 0);
+
+    expect(localNotifications.getScheduled()).toEqual([]);
+  });
 });

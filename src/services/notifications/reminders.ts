@@ -17,6 +17,8 @@ const ID_PREFIX = 'reminder:';
 /** Android holds at most 50 triggers and iOS 64. */
 const MAX_REMINDER_COUNT = 48;
 const HOLD_REMINDER_LEAD_MS = HOUR_MS;
+/** Android can fire an inexact alarm this late, so a sync keeps a trigger that is overdue by less. */
+const MAX_TRIGGER_DELAY_MS = HOUR_MS;
 
 export interface Reminder {
   kind: ReminderKind;
@@ -102,7 +104,7 @@ export function scheduleReminders(
     const reminders = deriveReminders(
       appointments,
       context.role,
-      Date.now() + clockOffsetMs,
+      Date.now() + clockOffsetMs - MAX_TRIGGER_DELAY_MS,
     );
     await cancelReminders(localNotifications, reminders.map(getReminderId));
     for (const reminder of reminders) {
@@ -127,8 +129,9 @@ export async function cancelReminders(
   );
 }
 
-function getReminderId({ appointmentId, kind }: Reminder): string {
-  return `${ID_PREFIX}${appointmentId}:${kind}`;
+/** Includes `dueAt`, so the trigger of a visit's earlier time is cancelled even if none replaces it. */
+function getReminderId({ appointmentId, kind, dueAt }: Reminder): string {
+  return `${ID_PREFIX}${appointmentId}:${kind}:${dueAt}`;
 }
 
 function createLocalNotification(

@@ -1,10 +1,10 @@
-import { CommonActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { useNavigationRef } from '../../routes/NavigationRefContext';
 import { useMarkNotificationsRead } from '../api/notifications';
 import { getDestination } from './destination';
+import { getNavigationAction } from './navigationAction';
 import type { NotificationSubject } from './pressData';
 
 /** Returns the function that marks a notification as read and opens the screen that it is about. */
@@ -18,10 +18,11 @@ export function useOpenNotification(): (subject: NotificationSubject) => void {
       if (subject.id) {
         markRead({ ids: [subject.id] });
       }
-      const { name, params } = getDestination(subject, user);
-      // The tabs are already at the bottom of the stack. Other screens open above a running call.
       navigationRef.dispatch(
-        CommonActions.navigate(name, params, { pop: name === 'DoctorTabs' }),
+        getNavigationAction(
+          getDestination(subject, user),
+          navigationRef.getRootState()?.routes ?? [],
+        ),
       );
     },
     [markRead, navigationRef, user],
