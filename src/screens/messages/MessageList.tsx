@@ -4,6 +4,7 @@ import { FlatList, ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { useServerNow } from '../../contexts/ApiContext';
 import { useMessageQueue } from '../../contexts/ChatContext';
@@ -99,13 +100,16 @@ export function MessageList({
         )}
         ListFooterComponent={
           hasOlderMessages ? (
-            <Button
-              size="compact"
-              variant="text"
-              label={t('loadOlder')}
-              isLoading={olderPage.isPending}
-              onPress={loadOlderMessages}
-            />
+            <View>
+              <ErrorNotice error={olderPage.error} />
+              <Button
+                size="compact"
+                variant="text"
+                label={t('loadOlder')}
+                isLoading={olderPage.isPending}
+                onPress={loadOlderMessages}
+              />
+            </View>
           ) : undefined
         }
         onEndReached={
@@ -117,6 +121,8 @@ export function MessageList({
           setIsScrolledAway(event.nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
         initialNumToRender={15}
+        // Android's default of true breaks text selection in the rows.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

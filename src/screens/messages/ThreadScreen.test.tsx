@@ -1,30 +1,31 @@
 import {
   act,
   cleanup,
-  fireEvent,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
 
 import { addMinutes } from '../../../dev/testing/appointments';
-import type { FakeServices } from '../../../dev/testing/createFakeServices';
-import type { DevServer } from '../../../dev/testing/devServer';
-import { renderApp, type RenderOptions } from '../../../dev/testing/renderApp';
-import { SAMPLE_IMAGE } from '../../../dev/testing/sampleImage';
+import { renderApp } from '../../../dev/testing/renderApp';
 import {
   startSocketProxy,
   type SocketProxy,
 } from '../../../dev/testing/socketProxy';
 import { setUpTestServer } from '../../../dev/testing/testServer';
 import {
+  COMPOSER_LABEL,
+  openThread,
+  sendMessage,
+  typeMessage,
+} from '../../../dev/testing/threadActions';
+import {
   createThread,
   listStoredMessages,
   readThread,
   sendMessages,
 } from '../../../dev/testing/threads';
-
-const COMPOSER_LABEL = 'Write a message';
+import { getThreadDisplayId } from '../../services/notifications/content';
 
 const server = setUpTestServer();
 let proxy: SocketProxy;
@@ -34,34 +35,6 @@ beforeEach(async () => {
 });
 afterEach(() => proxy.close());
 
-/** Starts the app as a patient and opens their only thread. */
-async function openThread(
-  options: RenderOptions,
-  target: DevServer = server,
-): Promise<FakeServices> {
-  const services = await renderApp(target, options);
-  await userEvent.press(await screen.findByText('Messages'));
-  await userEvent.press(
-    await screen.findByRole('button', { name: /^Dr\. Mona Hassan, / }),
-  );
-  await screen.findByText(/In an emergency, call 123/);
-  return services;
-}
-
-async function typeMessage(text: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), text);
-}
-
-async function sendMessage(text: string): Promise<void> {
-  await typeMessage(text);
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
-}
-
-async function attachImage(): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name: 'Attach a photo' }));
-  await userEvent.press(await screen.findByText('Choose from your photos'));
-}
-
 /** `Text` builds a new style array on each render, so an identical array shows that it did not render. */
 function getRenderIdentity(text: string): unknown {
   return screen.getByText(text).props.style;
@@ -69,7 +42,7 @@ function getRenderIdentity(text: string): unknown {
 
 test('a sent message is stored trimmed and marked as sent', async () => {
   const { patient, doctor, threadId } = await createThread(server);
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   await sendMessage('  Before breakfast?\n');
 
@@ -81,7 +54,7 @@ test('a sent message is stored trimmed and marked as sent', async () => {
 
 test('a message is marked as read when the doctor reads it', async () => {
   const { patient, doctor, threadId } = await createThread(server);
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
   await sendMessage('Hello');
   await screen.findByLabelText('Sent');
 
@@ -94,7 +67,7 @@ test('opening a thread reports its messages as read', async () => {
   const { patient, doctor, threadId } = await createThread(server);
   await sendMessages(server, doctor, threadId, ['Hello']);
 
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   await waitFor(async () =>
     expect(
@@ -103,12 +76,30 @@ test('opening a thread reports its messages as read', async () => {
   );
 });
 
+test('a notification that is displayed while its thread is on screen is cleared with the read', async () => {
+  const { patient, doctor, threadId } = await createThread(server);
+  const { localNotifications } = await openThread(server, { user: patient });
+  await sendMessage('Hello');
+  await screen.findByLabelText('Sent');
+  await localNotifications.displayNotification({
+    id: getThreadDisplayId(threadId),
+    title: 'New message',
+    body: 'Your doctor wrote to you.',
+    channel: { id: 'messages', name: 'Messages' },
+    data: {},
+  });
+
+  await act(() => sendMessages(server, doctor, threadId, ['Good evening']));
+
+  await waitFor(() => expect(localNotifications.getDisplayed()).toEqual([]));
+});
+
 test('an Arabic message with a drug name is laid out right to left in the English interface', async () => {
   const body = 'خذ Panadol 500 mg مرتين يوميا.';
   const { patient, doctor, threadId } = await createThread(server);
   await sendMessages(server, doctor, threadId, [body]);
 
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   expect(screen.getByText(body)).toHaveStyle({ writingDirection: 'rtl' });
 });
@@ -116,7 +107,7 @@ test('an Arabic message with a drug name is laid out right to left in the Englis
 test('a new message renders no other row again', async () => {
   const { patient, doctor, threadId } = await createThread(server);
   await sendMessages(server, doctor, threadId, ['First', 'Second']);
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
   const identities = ['First', 'Second'].map(getRenderIdentity);
 
   await act(() => sendMessages(server, doctor, threadId, ['Third']));
@@ -129,7 +120,7 @@ test('a new message renders no other row again', async () => {
 test('a keystroke renders no row again', async () => {
   const { patient, doctor, threadId } = await createThread(server);
   await sendMessages(server, doctor, threadId, ['First']);
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
   const identity = getRenderIdentity('First');
 
   await typeMessage('a');
@@ -145,7 +136,7 @@ test('a long thread loads its earlier messages on request', async () => {
     threadId,
     Array.from({ length: 45 }, (_item, index) => `Line ${index}`),
   );
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   await userEvent.press(screen.getByText('Load earlier messages'));
 
@@ -154,55 +145,10 @@ test('a long thread loads its earlier messages on request', async () => {
   );
 });
 
-test('2,000 emoji can be sent', async () => {
-  const { patient } = await createThread(server);
-  await openThread({ user: patient });
-
-  await sendMessage('😀'.repeat(2000));
-
-  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
-});
-
-test('a message over the limit stays in the composer with the reason', async () => {
-  const { patient } = await createThread(server);
-  await openThread({ user: patient });
-
-  await typeMessage('م'.repeat(2001));
-
-  expect(
-    screen.getByText('A message can have up to 2,000 characters.'),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-});
-
-test('offline, the composer is disabled and keeps its draft', async () => {
-  const { patient } = await createThread(server);
-  const services = await openThread({ user: patient });
-  await typeMessage('Half a question');
-
-  await act(() => services.connectivity.setOnline(false));
-
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
-    'Half a question',
-  );
-});
-
-test('a draft survives a restart', async () => {
-  const { patient } = await createThread(server);
-  const { deviceStorage } = await openThread({ user: patient });
-  await typeMessage('Half a question');
-  await cleanup();
-
-  await openThread({ deviceStorage });
-
-  expect(await screen.findByDisplayValue('Half a question')).toBeOnTheScreen();
-});
-
 test('a message queued while the socket is down is sent after a restart', async () => {
   const { patient, doctor, threadId } = await createThread(server);
   proxy.setSocketsBlocked(true);
-  const { deviceStorage } = await openThread({ user: patient }, proxy);
+  const { deviceStorage } = await openThread(proxy, { user: patient });
   await sendMessage('Are you there?');
   await screen.findByLabelText('Not sent yet');
   await cleanup();
@@ -219,7 +165,7 @@ test('a message queued while the socket is down is sent after a restart', async 
 test('a message that the server refuses stays on screen with the reason', async () => {
   const { patient, appointment } = await createThread(server);
   proxy.setSocketsBlocked(true);
-  await openThread({ user: patient }, proxy);
+  await openThread(proxy, { user: patient });
   await sendMessage('Are you there?');
   await patient.api.post('/appointments/{id}/cancel', {
     path: { id: appointment.id },
@@ -233,36 +179,6 @@ test('a message that the server refuses stays on screen with the reason', async 
   expect(screen.getByText('Are you there?')).toBeOnTheScreen();
 });
 
-test('an image is uploaded and sent by its path', async () => {
-  const { patient, doctor, threadId } = await createThread(server);
-  await openThread({ user: patient });
-  await attachImage();
-  await screen.findByText('The photo is ready to send.');
-
-  await sendMessage('My readings');
-
-  await screen.findByLabelText('Sent');
-  const [message] = await listStoredMessages(doctor, threadId);
-  expect(message?.attachment_path).toBeDefined();
-});
-
-test('an image over 5 MB is refused and the text is kept', async () => {
-  const { patient } = await createThread(server);
-  const { images } = await openThread({ user: patient });
-  images.pickImage.mockResolvedValueOnce({
-    status: 'picked',
-    image: { ...SAMPLE_IMAGE, byteCount: 6_000_000 },
-  });
-  await typeMessage('My readings');
-
-  await attachImage();
-
-  expect(await screen.findByText(/under 5 MB/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
-    'My readings',
-  );
-});
-
 test('a closed thread stays readable and offers to book again', async () => {
   const { patient, doctor, threadId, appointment } = await createThread(
     server,
@@ -271,7 +187,7 @@ test('a closed thread stays readable and offers to book again', async () => {
   await sendMessages(server, doctor, threadId, ['Get well soon']);
   await server.setClock(addMinutes(appointment.ends_at, 15 * 24 * 60));
 
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   expect(screen.getByText('Get well soon')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Book again' })).toBeOnTheScreen();
@@ -281,7 +197,7 @@ test('a closed thread stays readable and offers to book again', async () => {
 test('an open thread is removed when the other side deletes their account', async () => {
   const { patient, doctor, threadId } = await createThread(server);
   await sendMessages(server, doctor, threadId, ['Get well soon']);
-  await openThread({ user: patient });
+  await openThread(server, { user: patient });
 
   await doctor.api.delete('/me');
 

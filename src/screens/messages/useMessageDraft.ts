@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useUserStorage } from '../../contexts/SessionContext';
@@ -12,23 +13,32 @@ export function useMessageDraft(
 ): [MessageDraft, (draft: MessageDraft) => void] {
   const { crashReports } = useServices();
   const storage = useUserStorage();
-  const [draft, setDraft] = useState<MessageDraft | null>(null);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const isEditedSinceFocusRef = useRef(false);
   const storageKey = `messageDraft.${threadId}`;
 
-  useEffect(() => {
-    storage
-      .read<MessageDraft>(storageKey)
-      // What the user typed during the read takes precedence.
-      .then(storedDraft => setDraft(typedDraft => typedDraft ?? storedDraft))
-      .catch((error: unknown) => crashReports.reportError(error));
-  }, [crashReports, storage, storageKey]);
+  // The same thread can be open higher in the stack, where its draft may have been changed or sent.
+  useFocusEffect(
+    useCallback(() => {
+      isEditedSinceFocusRef.current = false;
+      storage
+        .read<MessageDraft>(storageKey)
+        .then(storedDraft => {
+          if (storedDraft && !isEditedSinceFocusRef.current) {
+            setDraft(storedDraft);
+          }
+        })
+        .catch((error: unknown) => crashReports.reportError(error));
+    }, [crashReports, storage, storageKey]),
+  );
 
   function saveDraft(nextDraft: MessageDraft): void {
+    isEditedSinceFocusRef.current = true;
     setDraft(nextDraft);
     storage
       .write(storageKey, nextDraft)
       .catch((error: unknown) => crashReports.reportError(error));
   }
 
-  return [draft ?? EMPTY_DRAFT, saveDraft];
+  return [draft, saveDraft];
 }

@@ -52,9 +52,6 @@ export function useThreadPresence(
     }
 
     joinThread().catch(ignoreFailure);
-    localNotifications
-      .cancelNotification(getThreadDisplayId(threadId))
-      .catch(ignoreFailure);
     const renewalTimer = setInterval(
       () => void joinThread().catch(ignoreFailure),
       RENEWAL_INTERVAL_MS,
@@ -63,7 +60,7 @@ export function useThreadPresence(
       clearInterval(renewalTimer);
       socket.emit('thread:leave', { thread_id: threadId }).catch(ignoreFailure);
     };
-  }, [isPresent, localNotifications, queryClient, socket, threadId]);
+  }, [isPresent, queryClient, socket, threadId]);
 
   // A message after a gap does not count, since the ones before it have not been shown.
   const lastReceivedNumber = history.messages.find(
@@ -79,7 +76,11 @@ export function useThreadPresence(
           thread_id: threadId,
           sequence_number: lastReceivedNumber,
         })
+        // Until the server has the read position, the sync of a reconnection can still display it.
+        .then(() =>
+          localNotifications.cancelNotification(getThreadDisplayId(threadId)),
+        )
         .catch(ignoreFailure);
     }
-  }, [isPresent, lastReceivedNumber, socket, threadId]);
+  }, [isPresent, lastReceivedNumber, localNotifications, socket, threadId]);
 }
