@@ -58,7 +58,6 @@ export const notifications = {
     appointment_cancelled: 'Open it to see why, and what happens next.',
     appointment_cancelled_doctor: 'A visit was removed from your schedule.',
     appointment_completed: 'You can message your doctor for 14 days.',
-    appointment_completed_doctor: 'You can now write and sign the outcome.',
     appointment_missed: 'The doctor waited, but you didn’t join the call.',
     hold_expired:
       'The time was released. If you already transferred, send us the receipt.',
