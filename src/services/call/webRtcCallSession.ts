@@ -62,7 +62,7 @@ export class WebRtcCallSession implements CallSession {
     );
     this.state = createObservable(this.createState());
     this.update();
-    void this.join();
+    this.join();
   }
 
   updateSettings(changes: Partial<CallSettings>): void {
@@ -90,24 +90,27 @@ export class WebRtcCallSession implements CallSession {
     this.finish('hungUp');
   }
 
-  private async join(): Promise<void> {
-    const [access] = await Promise.all([
-      this.options.requestAccess().catch((error: unknown) => {
+  // Negotiation does not wait for the devices: each track is attached when it opens.
+  private join(): void {
+    this.capture.openMicrophone().then(
+      () => this.update(),
+      () => this.finish('microphoneFailed'),
+    );
+    this.options.requestAccess().then(
+      access => this.enterChannel(access),
+      (error: unknown) => {
         this.joinError = error;
         this.finish('joinFailed');
-      }),
-      this.capture
-        .openMicrophone()
-        .catch(() => this.finish('microphoneFailed')),
-    ]);
-    if (access && !this.finalStatus) {
-      this.devices.audioSession.start(this.options.notice);
-      this.devices.audioSession.setSpeakerOn(this.settings.isSpeakerOn);
-      this.enterChannel(access);
-    }
+      },
+    );
   }
 
   private enterChannel(access: CallAccess): void {
+    if (this.finalStatus) {
+      return;
+    }
+    this.devices.audioSession.start(this.options.notice);
+    this.devices.audioSession.setSpeakerOn(this.settings.isSpeakerOn);
     this.iceServers = access.ice_servers;
     this.channel = new SignalingChannel(this.options.socket, access, {
       onChange: () => this.update(),
