@@ -70,13 +70,18 @@ export async function openPhonePair(
   };
 }
 
-/** Joins on both phones and waits for media in both directions. */
+/** Joins from the pre-call check of each page, and waits for media on all of them. */
+export async function joinCall(...pages: Page[]): Promise<void> {
+  for (const page of pages) {
+    await pressButton(page, 'Join call');
+  }
+  await expectAudioAndVideo(...pages);
+}
+
 export async function startCall(
   ...options: Parameters<typeof openPhonePair>
 ): Promise<PhonePair> {
   const phones = await openPhonePair(...options);
-  await pressButton(phones.patientPage, 'Join call');
-  await pressButton(phones.doctorPage, 'Join call');
-  await expectAudioAndVideo(phones.patientPage, phones.doctorPage);
+  await joinCall(phones.patientPage, phones.doctorPage);
   return phones;
 }
