@@ -77,6 +77,8 @@ test('media returns after the network was lost', async ({
 });
 
 test('a second device takes over the call', async ({ server, openApp }) => {
+  // Three cameras run at once.
+  test.slow();
   const { visit, patientPage, doctorPage } = await openPhonePair(
     server,
     openApp,
