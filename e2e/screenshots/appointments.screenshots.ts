@@ -17,6 +17,7 @@ import {
   createPatient,
   type TestUser,
 } from '../../dev/testing/users';
+import { encodePressData } from '../../src/services/notifications/pressData';
 import {
   clickButton,
   findControl,
@@ -24,13 +25,11 @@ import {
   waitForText,
 } from '../support/controls';
 import { failRequests, stallRequests } from '../support/routes';
+import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
+import { createSteps } from '../support/steps';
 
 const APPOINTMENT_LIST = /\/appointments\?/;
-const REASONS = {
-  en: 'Headaches and high readings for two weeks.',
-  ar: 'صداع وقياسات ضغط عالية منذ أسبوعين.',
-};
 
 async function openList(
   { openApp, i18n: { t } }: ScenarioContext,
@@ -53,6 +52,15 @@ async function openDetail(
   await clickButton(page, t('actions.details'));
   await waitForText(page, t('appointments:labels.reference'));
   return page;
+}
+
+/** The app learns of a moved server clock from its next response. */
+async function reopenDetail(
+  { i18n: { t } }: ScenarioContext,
+  page: Page,
+): Promise<void> {
+  await clickButton(page, t('actions.back'));
+  await clickButton(page, t('actions.details'));
 }
 
 defineScenario('list', async context => {
@@ -117,6 +125,35 @@ defineScenario('list without data', async context => {
   await capture(failed, 'list-empty');
 });
 
+defineScenario('detail and reschedule without data', async context => {
+  const { t } = context.i18n;
+  const { patient, appointment } = await createVisit(context.server);
+  const page = await context.openApp({ user: patient });
+  const steps = createSteps(context, page);
+  const pressData = encodePressData({
+    kind: 'hour_before',
+    appointment_id: appointment.id,
+  });
+  const openFromReminder = async (): Promise<void> => {
+    await waitForText(page, t('doctors:list.title'));
+    await page.evaluate(
+      data => window.preview.localNotifications.pressNotification({ data }),
+      pressData,
+    );
+  };
+  await waitForText(page, t('doctors:list.title'));
+
+  await steps.captureLoadingAndError(
+    'detail',
+    /\/appointments/,
+    openFromReminder,
+  );
+  await steps.captureLoadingAndError('reschedule', /\/slots$/, async () => {
+    await openFromReminder();
+    await clickButton(page, t('appointments:menu.reschedule'));
+  });
+});
+
 defineScenario('before payment is confirmed', async context => {
   const {
     server,
@@ -126,7 +163,7 @@ defineScenario('before payment is confirmed', async context => {
   } = context;
   const visit = await createVisit(server, {
     status: 'pending_payment',
-    reason: REASONS[locale],
+    reason: SAMPLE_VISIT_TEXT[locale].reasons[0],
   });
   const page = await openDetail(context, visit.patient);
   await capture(page, 'detail-payment-due');
@@ -155,7 +192,9 @@ defineScenario('visit', async context => {
     capture,
     i18n: { t },
   } = context;
-  const visit = await createVisit(server, { reason: REASONS[locale] });
+  const visit = await createVisit(server, {
+    reason: SAMPLE_VISIT_TEXT[locale].reasons[0],
+  });
   const path = { id: visit.appointment.id };
   await server.setClock(addMinutes(DEFAULT_START, -20));
   const page = await openDetail(context, visit.patient);
@@ -167,10 +206,19 @@ defineScenario('visit', async context => {
   await clickButton(page, t('appointments:changeBlocked.dismiss'));
 
   await server.setClock(DEFAULT_START);
+  await reopenDetail(context, page);
+  await waitForText(page, t('appointments:stages.joinOpen.title'));
+  await capture(page, 'detail-join-open');
+
   await visit.doctor.api.post('/appointments/{id}/join', { path });
   await visit.patient.api.post('/appointments/{id}/join', { path });
-  await waitForText(page, t('appointmentStatus.in_progress'));
-  await capture(page, 'detail-in-progress');
+  await waitForText(page, t('appointments:actions.rejoin'));
+  await capture(page, 'detail-rejoin');
+
+  await server.setClock(addMinutes(DEFAULT_START, 60));
+  await reopenDetail(context, page);
+  await waitForText(page, t('appointments:stages.joinClosed.title'));
+  await capture(page, 'detail-join-closed');
 
   await visit.doctor.api.post('/appointments/{id}/complete', { path });
   await waitForText(page, t('appointments:stages.awaitingOutcome.title'));
@@ -185,7 +233,7 @@ for (const status of ['no_show', 'expired'] as const) {
   defineScenario(status, async context => {
     const { patient } = await createVisit(context.server, {
       status,
-      reason: REASONS[context.locale],
+      reason: SAMPLE_VISIT_TEXT[context.locale].reasons[0],
     });
     await context.capture(
       await openDetail(context, patient, 'past'),
@@ -201,7 +249,9 @@ defineScenario('doctor absence', async context => {
     capture,
     i18n: { t },
   } = context;
-  const visit = await createVisit(server, { reason: REASONS[locale] });
+  const visit = await createVisit(server, {
+    reason: SAMPLE_VISIT_TEXT[locale].reasons[0],
+  });
   await reportAbsence(visit);
   const page = await openDetail(context, visit.patient);
   await capture(page, 'detail-doctor-absent');
@@ -221,7 +271,7 @@ defineScenario('reschedule', async context => {
     capture,
     i18n: { t },
   } = context;
-  const { patient, doctor } = await createVisit(server);
+  const { patient, doctor, appointment } = await createVisit(server);
   const page = await openDetail(context, patient);
   await clickButton(page, t('appointments:menu.reschedule'));
   await waitForText(page, t('doctors:slots.title'));
@@ -238,6 +288,12 @@ defineScenario('reschedule', async context => {
   await clickButton(page, t('appointments:reschedule.confirm', { time: '' }));
   await waitForText(page, t('errors:codes.slot_taken'));
   await capture(page, 'reschedule-taken');
+
+  await patient.api.post('/appointments/{id}/cancel', {
+    path: { id: appointment.id },
+  });
+  await waitForText(page, t('appointments:reschedule.closedTitle'));
+  await capture(page, 'reschedule-closed');
 });
 
 defineScenario('cancel and refund', async context => {
@@ -247,7 +303,9 @@ defineScenario('cancel and refund', async context => {
     capture,
     i18n: { t },
   } = context;
-  const visit = await createVisit(server, { reason: REASONS[locale] });
+  const visit = await createVisit(server, {
+    reason: SAMPLE_VISIT_TEXT[locale].reasons[0],
+  });
   const page = await openDetail(context, visit.patient);
   await clickButton(page, t('appointments:menu.cancel'));
   await waitForText(page, t('appointments:cancel.title'));
@@ -256,6 +314,12 @@ defineScenario('cancel and refund', async context => {
   await clickButton(page, t('appointments:cancel.confirm'));
   await waitForText(page, t('appointments:refund.addDestination'));
   await capture(page, 'refund-due');
+
+  await clickButton(page, t('actions.back'));
+  await waitForText(page, t('appointments:empty.upcoming.title'));
+  await capture(page, 'list-refund-reminder');
+  await clickButton(page, t('appointments:refund.addDestination'));
+  await waitForText(page, t('appointments:stages.cancelled.title'));
 
   await clickButton(page, t('appointments:refund.addDestination'));
   await page.getByLabel(t('payment:ownAddress.instapay')).fill('omar@instapay');

@@ -3,13 +3,11 @@ import { createVisit } from '../../dev/testing/appointments';
 import { createDoctor, createPatient } from '../../dev/testing/users';
 import { clickButton, setOnline, waitForText } from '../support/controls';
 import { stallRequests } from '../support/routes';
+import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario } from '../support/scenarios';
+import { createSteps } from '../support/steps';
 
 const FIRST_SLOT = /2:00|٢:٠٠/;
-const REASONS = {
-  en: 'Headaches and high readings for two weeks.',
-  ar: 'صداع وقياسات ضغط عالية منذ أسبوعين.',
-};
 
 defineScenario(
   'confirm',
@@ -21,7 +19,9 @@ defineScenario(
     await waitForText(page, t('booking:confirm'));
     await capture(page, 'confirm');
 
-    await page.getByLabel(t('booking:reason.label')).fill(REASONS[locale]);
+    await page
+      .getByLabel(t('booking:reason.label'))
+      .fill(SAMPLE_VISIT_TEXT[locale].reasons[0]);
     await createVisit(server, {
       doctor,
       status: 'pending_payment',
@@ -79,3 +79,17 @@ defineScenario(
   },
   { initialTime: '2027-03-12T09:00:00+02:00' },
 );
+
+defineScenario('confirm without data', async context => {
+  await createDoctor(context.server);
+  const page = await context.openApp({
+    user: await createPatient(context.server),
+  });
+  await waitForText(page, FIRST_SLOT);
+
+  await createSteps(context, page).captureLoadingAndError(
+    'confirm',
+    /\/doctors\/[\w-]+$/,
+    () => clickButton(page, FIRST_SLOT),
+  );
+});

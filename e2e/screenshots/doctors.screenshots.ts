@@ -102,6 +102,11 @@ defineScenario('detail', async ({ server, openApp, i18n: { t }, capture }) => {
     await clickButton(page, MONA);
   };
 
+  await stallRequests(page, DOCTOR_DETAIL);
+  await clickButton(page, MONA);
+  await capture(page, 'detail-loading');
+  await page.reload();
+
   await page.route(DOCTOR_DETAIL, route => route.abort());
   await clickButton(page, MONA);
   await waitForText(page, t('offline.title'));

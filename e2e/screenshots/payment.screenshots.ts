@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { reportAbsence } from '../../dev/testing/appointmentChanges';
 import {
   addMinutes,
   createVisit,
@@ -15,6 +16,7 @@ import {
 } from '../support/controls';
 import { failRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
+import { createSteps } from '../support/steps';
 
 const UPLOADS = /\/uploads/;
 const REJECT_REASONS = {
@@ -133,6 +135,26 @@ defineScenario('transfer', async context => {
   await capture(page, 'result-confirmed');
 });
 
+defineScenario('form without data', async context => {
+  const visit = await createVisit(context.server, {
+    status: 'pending_payment',
+  });
+  const page = await openPayment(context, visit);
+
+  // An open form reopens by itself after each restart.
+  await createSteps(context, page).captureLoadingAndError(
+    'form',
+    /\/payment-instructions/,
+    () =>
+      page
+        .getByRole('heading', {
+          name: context.i18n.t('payment:title'),
+          exact: true,
+        })
+        .waitFor(),
+  );
+});
+
 defineScenario('expired hold', async context => {
   const {
     server,
@@ -141,6 +163,10 @@ defineScenario('expired hold', async context => {
   } = context;
   const visit = await createVisit(server, { status: 'pending_payment' });
   const page = await openPayment(context, visit);
+  await reportAbsence(visit);
+  await waitForText(page, t('payment:doctorAbsent.message'));
+  await capture(page, 'form-doctor-absent');
+
   await server.setClock(addMinutes(DEFAULT_START, -60));
   await waitForText(page, t('payment:expired.title'));
   await capture(page, 'form-expired');

@@ -73,5 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 }));

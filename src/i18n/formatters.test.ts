@@ -10,6 +10,15 @@ test('formats a time with Arabic digits and day period', () => {
   expect(arabic.formatTime('2027-01-10T17:20:00+02:00')).toBe('٥:٢٠\u00A0م');
 });
 
+test.each([
+  ['00:30', '١٢:٣٠\u00A0ص'],
+  ['11:59', '١١:٥٩\u00A0ص'],
+  ['12:00', '١٢:٠٠\u00A0م'],
+  ['12:30', '١٢:٣٠\u00A0م'],
+])('gives %s the right Arabic day period', (clockTime, expected) => {
+  expect(arabic.formatClockTime(clockTime)).toBe(expected);
+});
+
 test('formats the end of the day as midnight', () => {
   expect(english.formatClockTime('24:00')).toBe('12:00\u00A0AM');
 });
@@ -26,6 +35,12 @@ test.each([
 test('writes a relative day in lower case inside a sentence', () => {
   expect(english.formatInlineDateTime('2027-01-11T14:10:00+02:00', now)).toBe(
     'tomorrow, 2:10\u00A0PM',
+  );
+});
+
+test('puts the time before a relative day inside an Arabic sentence', () => {
+  expect(arabic.formatInlineDateTime('2027-01-11T14:10:00+02:00', now)).toBe(
+    'الساعة ٢:١٠\u00A0م غدًا',
   );
 });
 

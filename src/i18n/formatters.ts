@@ -3,6 +3,7 @@ import { formatNumber, localizeDigits } from '../utils/digits';
 import {
   DAY_MS,
   formatCairoTime,
+  getCairoHour,
   getDayDifference,
   getWeekdayName,
   HOUR_MS,
@@ -66,8 +67,11 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
   const formatPattern = (instant: Instant, pattern: string): string =>
     localizeDigits(formatCairoTime(instant, pattern, locale), locale);
 
+  // The `A` token of dayjs's Arabic locale marks the hour after noon as morning.
   const formatTime = (instant: Instant): string =>
-    formatPattern(instant, 'h:mm\u00A0A');
+    t(getCairoHour(instant) < 12 ? 'time.am' : 'time.pm', {
+      time: formatPattern(instant, 'h:mm'),
+    });
 
   const findRelativeDay = (
     instant: Instant,
@@ -119,11 +123,13 @@ export function createFormatters(locale: Locale, t: TFunction): Formatters {
         day: formatDay(instant, now),
         time: formatTime(instant),
       }),
-    formatInlineDateTime: (instant, now) =>
-      t('time.inlineDayAndTime', {
-        day: findRelativeDay(instant, now)?.toLowerCase() ?? formatDay(instant),
-        time: formatTime(instant),
-      }),
+    formatInlineDateTime: (instant, now) => {
+      const relativeDay = findRelativeDay(instant, now)?.toLowerCase();
+      const time = formatTime(instant);
+      return relativeDay
+        ? t('time.inlineRelativeDayAndTime', { day: relativeDay, time })
+        : t('time.inlineDayAndTime', { day: formatDay(instant), time });
+    },
     formatWeekday: (weekday, width = 'long') =>
       // Arabic does not abbreviate weekdays.
       getWeekdayName(

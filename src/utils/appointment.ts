@@ -4,6 +4,8 @@ import { HOUR_MS, toEpochMs } from './time';
 type Appointment = Schemas['Appointment'];
 
 const CHANGE_NOTICE_MS = 12 * HOUR_MS;
+const HOLD_DURATION_MS = 24 * HOUR_MS;
+const HOLD_CUTOFF_MS = HOUR_MS;
 
 /** `unavailable`: the status or the doctor's absence allows no call at any time. */
 export type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
@@ -45,4 +47,9 @@ export function isHoldExpired(
 /** For a slot that is not booked yet, and so has no `change_deadline_at` from the server. */
 export function isTooCloseToChange(startsAt: string, now: number): boolean {
   return toEpochMs(startsAt) - now < CHANGE_NOTICE_MS;
+}
+
+/** For a slot that is not booked yet: the `hold_expires_at` of a booking made at `now`. */
+export function predictHoldDeadline(startsAt: string, now: number): number {
+  return Math.min(now + HOLD_DURATION_MS, toEpochMs(startsAt) - HOLD_CUTOFF_MS);
 }

@@ -23,14 +23,18 @@ export function formatNumber(value: number, locale: Locale): string {
   );
 }
 
-/** Converts typed Arabic and Persian digits to Latin, and drops bidi marks and outer spaces. */
-export function normalizeDigits(input: string): string {
-  return removeBidiMarks(input)
+/** Converts Arabic and Persian digits to Latin. */
+export function convertToLatinDigits(text: string): string {
+  return text
     .replace(/[٠-٩]/g, digit => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
     .replace(/[۰-۹]/g, digit =>
       String(digit.charCodeAt(0) - EASTERN_ARABIC_INDIC_ZERO),
-    )
-    .trim();
+    );
+}
+
+/** Converts typed digits to Latin, and drops bidi marks and outer spaces. */
+export function normalizeDigits(input: string): string {
+  return convertToLatinDigits(removeBidiMarks(input)).trim();
 }
 
 /**

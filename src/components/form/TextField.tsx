@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { convertToLatinDigits } from '../../utils/digits';
 import { countCharacters } from '../../utils/text';
 import { TextInput, type TextInputProps } from '../TextInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -38,6 +39,14 @@ export function TextField<Values extends FieldValues, Output>({
     ? { length: countCharacters(text), limit: characterLimit }
     : undefined;
 
+  // Groups of Arabic digits are laid out right to left, which scrambles a phone number.
+  const changeText = (nextText: string): void =>
+    onChange(
+      inputProps.inputMode === 'tel'
+        ? convertToLatinDigits(nextText)
+        : nextText,
+    );
+
   return (
     <FieldFrame
       label={label}
@@ -51,7 +60,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         ref={ref}
         value={text}
-        onChangeText={onChange}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

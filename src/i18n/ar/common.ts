@@ -29,14 +29,14 @@ export const common = {
   },
   loadFailed: 'لم نتمكن من التحميل',
   discard: {
-    title: 'تخرج بدون حفظ؟',
+    title: 'هل تريد الخروج بدون حفظ؟',
     message: 'ما كتبته هنا لم يُحفظ بعد.',
     confirm: 'اخرج بدون حفظ',
     cancel: 'أكمل الكتابة',
   },
   date: { choose: 'اختر التاريخ' },
   image: {
-    choose: 'اختر صورة أو التقط واحدة',
+    choose: 'اختر صورة أو صوّر بالكاميرا',
     sourceTitle: 'أضف صورة',
     camera: 'التقط صورة',
     library: 'اختر من صورك',
@@ -49,9 +49,10 @@ export const common = {
     zoomOut: 'تصغير',
     openSettings: 'افتح الإعدادات',
     failure: {
-      permission_denied: 'اسمح بالوصول من إعدادات هاتفك لتضيف صورة.',
+      permission_denied:
+        'اسمح للتطبيق باستخدام الكاميرا والصور من إعدادات هاتفك.',
       camera_unavailable: 'الكاميرا غير متاحة. اختر من صورك.',
-      invalid_image: 'لم نتمكن من قراءة هذه الصورة. اختر صورة أخرى.',
+      invalid_image: 'لم نستطع فتح هذه الصورة. اختر صورة أخرى.',
     },
   },
   money: '{{amount, number}} ج.م',
@@ -68,11 +69,15 @@ export const common = {
     es: 'الإسبانية',
   },
   time: {
+    am: '{{time}}\u00A0ص',
+    pm: '{{time}}\u00A0م',
     today: 'اليوم',
     tomorrow: 'غدًا',
     yesterday: 'أمس',
     dayAndTime: '{{day}}، {{time}}',
     inlineDayAndTime: '{{day}} الساعة {{time}}',
+    // The time comes first, because an adverb (غدًا) cannot follow a preposition (حتى، قبل، إلى).
+    inlineRelativeDayAndTime: 'الساعة {{time}} {{day}}',
     justNow: 'الآن',
     ago: 'منذ {{duration}}',
     cairoTime: 'بتوقيت القاهرة',
@@ -109,7 +114,7 @@ export const common = {
     in_progress: 'جارٍ الآن',
     completed: 'تم الكشف',
     cancelled: 'ملغى',
-    no_show: 'لم يتم الحضور',
-    expired: 'انتهى الحجز',
+    no_show: 'غياب',
+    expired: 'انتهت المهلة',
   },
 } as const;

@@ -22,10 +22,10 @@ export const doctors = {
     specialtyTitle: 'لا يوجد أطباء في هذا التخصص بعد.',
     specialtyMessage:
       'قد يساعدك طبيب من تخصص آخر، أو يوجّهك إلى الطبيب المناسب.',
-    searchTitle: 'لم نجد طبيبًا بهذه المواصفات',
-    searchMessage: 'جرّب كلمة أخرى أو قلّل الاختيارات.',
+    searchTitle: 'لم نجد طبيبًا يناسب بحثك',
+    searchMessage: 'جرّب اسمًا أو تخصصًا آخر، أو وسّع البحث.',
     directoryTitle: 'لا يوجد أطباء بعد',
-    directoryMessage: 'يظهر الأطباء هنا بعد مراجعة تراخيصهم. عُد إلينا قريبًا.',
+    directoryMessage: 'يظهر الأطباء هنا بعد مراجعة تراخيصهم.',
     showAll: 'اعرض كل الأطباء',
   },
   filters: {
@@ -64,7 +64,12 @@ export const doctors = {
   },
   slots: {
     title: 'اختر موعدًا',
-    freeCount: 'متاح {{slotCount, number}}',
+    freeCount_zero: 'لا يوجد',
+    freeCount_one: 'موعد واحد',
+    freeCount_two: 'موعدان',
+    freeCount_few: '{{count, number}} مواعيد',
+    freeCount_many: '{{count, number}} موعدًا',
+    freeCount_other: '{{count, number}} موعد',
     noneFree: 'لا يوجد',
     emptyTitle: 'لا توجد مواعيد متاحة الآن',
     emptyMessage: 'لا يوجد موعد خلال أسبوعين. جرّب غدًا أو اختر طبيبًا آخر.',

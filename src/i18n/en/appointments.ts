@@ -23,10 +23,18 @@ export const appointments = {
     when: 'When',
     startsIn: 'Starts in',
     heldFor: 'Held for',
+    heldUntil: 'Held until',
     needsChange: 'Needs a change',
     fee: 'Fee',
+    payment: 'Payment',
     reference: 'Reference',
     reason: 'Reason for the visit',
+  },
+  paymentStatus: {
+    none: 'No receipt sent',
+    submitted: 'Checking your receipt',
+    confirmed: 'Paid',
+    rejected: 'Receipt rejected',
   },
   actions: {
     findDoctor: 'Find a doctor',
@@ -104,7 +112,7 @@ export const appointments = {
     missed: {
       title: 'You missed this visit',
       message:
-        '{{doctor}} was in the call 15 minutes after the start. You can send messages for 14 days, or book again.',
+        '{{doctor}} was waiting 15 minutes after the start and you hadn’t joined, so the fee isn’t refunded. You can send messages for 14 days, or book again.',
     },
     expired: {
       title: 'This hold has ended',
@@ -133,6 +141,7 @@ export const appointments = {
     cancel: 'Cancel appointment',
     lateReceipt: 'Already transferred?',
     lateReceiptHint: 'Send the receipt and we’ll refund you.',
+    absentReceiptHint: 'Send the receipt so that we record your payment.',
   },
   cancel: {
     title: 'Cancel this appointment?',
@@ -172,7 +181,9 @@ export const appointments = {
       sent: 'Refund sent',
     },
     needsDestination: 'Tell us where to send your refund.',
+    reminderTitle: 'We owe you {{amount}}',
     waiting: 'Our team will send it, and notify you when it’s on its way.',
+    afterVisit: 'Our team will send it after your visit, and notify you.',
     sentAt: 'We sent it {{time}}.',
     addDestination: 'Add an account',
     changeDestination: 'Change account',
@@ -190,5 +201,7 @@ export const appointments = {
     choose: 'Choose a new time',
     confirm: 'Move to {{time}}',
     done: 'Appointment moved',
+    closedTitle: 'This appointment can no longer be moved',
+    closedMessage: 'Open it to see where it stands.',
   },
 } as const;

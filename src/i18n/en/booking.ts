@@ -2,6 +2,7 @@ export const booking = {
   title: 'Confirm booking',
   offline: 'You’re offline. You can confirm once you reconnect.',
   when: 'Cairo time',
+  changeTime: 'Change time',
   visitLength: 'Video visit',
   fee: 'Fee',
   reason: {
@@ -13,7 +14,7 @@ export const booking = {
     'This time is less than 12 hours away. Once you pay, it can’t be moved or cancelled.',
   terms: {
     payment:
-      'You pay by transfer in the next step. We hold the time for up to 24 hours.',
+      'You pay by transfer in the next step. We hold the time until {{deadline}}.',
     change: 'Move or cancel for free up to 12 hours before the start.',
     recordAccess:
       '{{doctor}} will be able to read your health record. You can stop this at any time.',
@@ -21,5 +22,6 @@ export const booking = {
   confirm: 'Confirm and hold this time',
   confirmNewFee: 'Confirm for {{fee}}',
   chooseAnotherTime: 'Choose another time',
+  viewAppointments: 'View my appointments',
   freeTimes: 'Free times',
 } as const;

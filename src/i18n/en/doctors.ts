@@ -60,7 +60,8 @@ export const doctors = {
   },
   slots: {
     title: 'Choose a time',
-    freeCount: '{{slotCount, number}} free',
+    freeCount_one: '{{count, number}} free',
+    freeCount_other: '{{count, number}} free',
     noneFree: 'None',
     emptyTitle: 'No free times right now',
     emptyMessage:

@@ -32,6 +32,10 @@ export const payment = {
     message:
       'Don’t transfer anything now. If you already did, send the receipt and we’ll refund you.',
   },
+  doctorAbsent: {
+    message:
+      'Don’t transfer until you have chosen another time or accepted another doctor. If you already did, send the receipt.',
+  },
   transfer: {
     title: 'Send the transfer',
     pastTitle: 'How you sent it',

@@ -11,7 +11,9 @@ import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { toEpochMs } from '../../utils/time';
+import { getPaymentResult } from '../payment/paymentState';
 import {
+  findHoldDeadline,
   getAppointmentStage,
   isAwaitingVisit,
   needsRefundDestination,
@@ -34,13 +36,13 @@ export const AppointmentCard = memo(function AppointmentCard({
   const navigation = useNavigation();
   const nextAction = useNextAction(appointment, now);
   const stage = getAppointmentStage(appointment, now);
-  const { doctor, hold_expires_at: holdExpiresAt, refund } = appointment;
+  const { doctor, refund } = appointment;
 
   const doctorName = formatDoctorName(doctor);
-  const isHeld = stage === 'paymentDue' || stage === 'paymentRejected';
+  const holdDeadline = findHoldDeadline(appointment, now);
   const timeToStartMs = toEpochMs(appointment.starts_at) - now;
   const hasCountdown =
-    !isHeld &&
+    !holdDeadline &&
     stage !== 'doctorAbsent' &&
     isAwaitingVisit(appointment, now) &&
     timeToStartMs > 0;
@@ -64,11 +66,11 @@ export const AppointmentCard = memo(function AppointmentCard({
           value={formatDuration(timeToStartMs)}
         />
       )}
-      {isHeld && holdExpiresAt ? (
+      {holdDeadline ? (
         <InfoRow
           icon="hourglass-outline"
           label={t('labels.heldFor')}
-          value={formatDuration(toEpochMs(holdExpiresAt) - now)}
+          value={formatDuration(toEpochMs(holdDeadline) - now)}
         />
       ) : null}
       {refund && (
@@ -77,6 +79,9 @@ export const AppointmentCard = memo(function AppointmentCard({
           label={t(`refund.title.${refund.status}`)}
           value={formatMoney(refund.amount_egp)}
         />
+      )}
+      {getPaymentResult(appointment) === 'refundReview' && (
+        <Notice icon="receipt-outline" message={t('detail.receiptInReview')} />
       )}
       {needsRefundDestination(appointment) && (
         <Notice tone="warning" message={t('refund.needsDestination')} />

@@ -207,3 +207,59 @@ test('keeps the old time when the new one was just taken', async () => {
     starts_at: DEFAULT_START,
   });
 });
+
+test('reschedules to a time within 12 hours', async () => {
+  await openDetail(await createVisit(server));
+  await pressButton(/Reschedule/);
+  await pressControl('radio', /3:00.PM/);
+
+  await pressButton(/Move to today/);
+
+  expect(await screen.findByText('Appointment moved')).toBeOnTheScreen();
+});
+
+test('closes the slot picker when the appointment is cancelled elsewhere', async () => {
+  const visit = await createVisit(server);
+  await openDetail(visit);
+  await pressButton(/Reschedule/);
+
+  await visit.patient.api.post('/appointments/{id}/cancel', {
+    path: { id: visit.appointment.id },
+  });
+
+  expect(await screen.findByText(/can no longer be moved/)).toBeOnTheScreen();
+});
+
+test('gives the confirmation hours while the transfer is in review', async () => {
+  await openDetail(await createVisit(server, { status: 'payment_submitted' }));
+
+  expect(await screen.findByText(/Sun–Thu, 9:00.AM/)).toBeOnTheScreen();
+});
+
+test('says that a confirmed visit is paid', async () => {
+  await openDetail(await createVisit(server));
+
+  expect(screen.getByText('Paid')).toBeOnTheScreen();
+});
+
+test('takes the receipt of a hold whose doctor cannot attend', async () => {
+  const visit = await createVisit(server, { status: 'pending_payment' });
+  await reportAbsence(visit);
+  await openDetail(visit);
+
+  await pressButton(/Already transferred/);
+
+  expect(await screen.findByText('Add the receipt')).toBeOnTheScreen();
+});
+
+test('promises no refund when an unpaid hold expires under the cancel sheet', async () => {
+  await openDetail(await createVisit(server, { status: 'pending_payment' }));
+  await pressButton('Cancel appointment');
+
+  await server.setClock(addMinutes(DEFAULT_START, -60));
+
+  await screen.findByText(/Already transferred\?/, {
+    includeHiddenElements: true,
+  });
+  expect(screen.queryByText(/refund EGP 450/)).toBeNull();
+});

@@ -35,8 +35,10 @@ export function AppointmentMenu({
   const isChangeable = isAwaitingVisit(appointment, now);
   const isLate = hasChangeDeadlinePassed(appointment, now);
   const canMessage = !isReleased && doctor.is_verified;
+  // The primary action leads to Payment only while a transfer is due.
   const canSendLateReceipt =
-    isReleased && getPaymentResult(appointment) === null;
+    (isReleased || appointment.is_doctor_absent) &&
+    getPaymentResult(appointment) === null;
   const deadlineText = isLate
     ? undefined
     : t('menu.until', {
@@ -61,7 +63,9 @@ export function AppointmentMenu({
             <MenuRow
               icon="receipt-outline"
               label={t('menu.lateReceipt')}
-              description={t('menu.lateReceiptHint')}
+              description={t(
+                isReleased ? 'menu.lateReceiptHint' : 'menu.absentReceiptHint',
+              )}
               onPress={() => navigation.navigate('Payment', { appointmentId })}
             />
           )}

@@ -40,3 +40,25 @@ test('updates a status without a refresh', async () => {
 
   expect(await screen.findByText('In review')).toBeOnTheScreen();
 });
+
+test('points from Upcoming to a refund that needs an account', async () => {
+  const { patient } = await createVisit(server, { status: 'cancelled' });
+  await openAppointments(patient);
+  await screen.findByText('We owe you EGP 450');
+
+  await pressButton('Add an account');
+
+  expect(await screen.findByText('Refund due')).toBeOnTheScreen();
+});
+
+test('says that the receipt of an expired hold is still in review', async () => {
+  const visit = await createVisit(server, { status: 'expired' });
+  await submitProof(visit);
+  await openAppointments(visit.patient);
+
+  await pressControl('tab', 'Past');
+
+  expect(
+    await screen.findByText(/still checking your receipt/),
+  ).toBeOnTheScreen();
+});

@@ -10,6 +10,8 @@ import { useAppointments } from '../../services/api/appointments';
 import { SECOND_MS } from '../../utils/time';
 import { useOpenDoctors } from '../doctors/useOpenDoctors';
 import { AppointmentCard } from './AppointmentCard';
+import { needsRefundDestination } from './appointmentStage';
+import { RefundReminder } from './RefundReminder';
 
 const SCOPES = ['upcoming', 'past'] as const;
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
@@ -29,6 +31,7 @@ export function AppointmentsScreen(): ReactElement {
     Boolean(queries[name].data?.length),
   );
   const emptyKey = hasAppointments ? scope : 'none';
+  const blockedRefund = queries.past.data?.find(needsRefundDestination)?.refund;
 
   return (
     <TabScreen
@@ -48,6 +51,11 @@ export function AppointmentsScreen(): ReactElement {
       <PagedList
         key={scope}
         query={queries[scope]}
+        header={
+          scope === 'upcoming' && blockedRefund ? (
+            <RefundReminder refund={blockedRefund} />
+          ) : undefined
+        }
         keyExtractor={appointment => appointment.id}
         renderItem={({ item }) => (
           <AppointmentCard appointment={item} now={now} />

@@ -13,12 +13,12 @@ interface CancelSheetProps {
 }
 
 function getConsequence({
-  status,
+  payment,
 }: Schemas['Appointment']): 'unpaid' | 'inReview' | 'paid' {
-  if (status === 'pending_payment') {
-    return 'unpaid';
+  if (payment?.status === 'confirmed') {
+    return 'paid';
   }
-  return status === 'payment_submitted' ? 'inReview' : 'paid';
+  return payment?.status === 'submitted' ? 'inReview' : 'unpaid';
 }
 
 /** Confirms a cancellation and says what happens to the money. It is open while mounted. */

@@ -19,6 +19,7 @@ import {
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 
 /** The open proposal of another doctor. A refused answer stays visible after the proposal has closed. */
 export function ProposalCard({
@@ -32,6 +33,7 @@ export function ProposalCard({
   const { haptics } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const isStacked = useIsLargeText();
   const mutation = useAnswerReassignment();
   const { reassignment } = appointment;
 
@@ -63,13 +65,13 @@ export function ProposalCard({
       <Text role="heading" variant="heading">
         {t('proposal.title')}
       </Text>
-      <View style={styles.comparison}>
+      <View style={[styles.comparison, !isStacked && styles.sideBySide]}>
         <ComparedDoctor
           label={t('proposal.current')}
           doctor={appointment.doctor}
         />
         <View style={styles.arrow}>
-          <Icon name="arrow-forward" size={18} />
+          <Icon name={isStacked ? 'arrow-down' : 'arrow-forward'} size={18} />
         </View>
         <ComparedDoctor
           label={t('proposal.proposed')}
@@ -119,10 +121,15 @@ function ComparedDoctor({
   const styles = useStyles();
   const { t } = useTranslation('appointments');
   const { formatDoctorName, formatYears, selectLocalized } = useFormatters();
+  const isStacked = useIsLargeText();
   return (
     <View
       accessible
-      style={[styles.doctor, isProposed && styles.proposedDoctor]}
+      style={[
+        styles.doctor,
+        !isStacked && styles.column,
+        isProposed && styles.proposedDoctor,
+      ]}
     >
       <Text
         variant="captionBold"
@@ -148,10 +155,11 @@ function ComparedDoctor({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  comparison: { flexDirection: 'row', gap: spacing.xs },
-  arrow: { justifyContent: 'center' },
+  comparison: { gap: spacing.xs },
+  sideBySide: { flexDirection: 'row' },
+  arrow: { alignSelf: 'center' },
+  column: { flex: 1 },
   doctor: {
-    flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.sm,

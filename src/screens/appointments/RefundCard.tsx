@@ -9,13 +9,18 @@ import { useToast } from '../../components/Toast';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { RefundDestinationSheet } from '../payment/RefundDestinationSheet';
-import { transferMethodIcons } from '../payment/transferAccount';
+import {
+  formatTransferAddress,
+  transferMethodIcons,
+} from '../payment/transferAccount';
 
 export function RefundCard({
   refund,
+  status,
   now,
 }: {
   refund: Schemas['Refund'];
+  status: Schemas['AppointmentStatus'];
   now: number;
 }): ReactElement {
   const { t } = useTranslation(['appointments', 'payment']);
@@ -24,8 +29,10 @@ export function RefundCard({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { destination, sent_at: sentAt } = refund;
   const isDue = refund.status === 'due';
+  const isVisitActive = status === 'confirmed' || status === 'in_progress';
+  const waitingKey = isVisitActive ? 'refund.afterVisit' : 'refund.waiting';
   const dueDescription = t(
-    destination ? 'refund.waiting' : 'refund.needsDestination',
+    destination ? waitingKey : 'refund.needsDestination',
   );
 
   return (
@@ -50,7 +57,7 @@ export function RefundCard({
         <InfoRow
           icon={transferMethodIcons[destination.method]}
           label={t(`payment:methods.${destination.method}`)}
-          value={destination.address}
+          value={formatTransferAddress(destination.method, destination.address)}
           valueDirection="ltr"
         />
       )}

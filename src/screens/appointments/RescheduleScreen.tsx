@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { DoctorSummary } from '../../components/DoctorSummary';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
@@ -24,10 +25,15 @@ import {
 import { useSlots } from '../../services/api/doctors';
 import { usePaymentInstructions } from '../../services/api/payments';
 import type { Schemas } from '../../services/api/types';
-import { isTooCloseToChange } from '../../utils/appointment';
+import {
+  hasChangeDeadlinePassed,
+  isTooCloseToChange,
+} from '../../utils/appointment';
 import { MINUTE_MS } from '../../utils/time';
 import { SlotPicker, SlotPickerSkeleton } from '../doctors/SlotPicker';
 import { canConfirmBefore } from '../payment/paymentState';
+import { isAwaitingVisit } from './appointmentStage';
+import { useOpenAppointment } from './useOpenAppointment';
 
 export function RescheduleScreen({
   route,
@@ -49,6 +55,7 @@ function RescheduleForm({
   const { t } = useTranslation(['appointments', 'payment']);
   const { formatDateTime, formatInlineDateTime } = useFormatters();
   const navigation = useNavigation();
+  const openAppointment = useOpenAppointment(appointment.id);
   const { haptics } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -89,6 +96,27 @@ function RescheduleForm({
       },
     );
   };
+
+  const canReschedule =
+    appointment.can_reschedule &&
+    isAwaitingVisit(appointment, now) &&
+    !hasChangeDeadlinePassed(appointment, now);
+  // A move to within 12 hours passes the deadline itself, just before this screen closes.
+  if (!canReschedule && !reschedule.isPending && !reschedule.isSuccess) {
+    return (
+      <Screen title={t('reschedule.title')}>
+        <EmptyState
+          illustration="calendar"
+          title={t('reschedule.closedTitle')}
+          message={t('reschedule.closedMessage')}
+          action={{
+            label: t('payment:result.viewAppointment'),
+            onPress: openAppointment,
+          }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

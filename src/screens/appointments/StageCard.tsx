@@ -10,6 +10,7 @@ import type { Schemas } from '../../services/api/types';
 import type { Tone } from '../../styles/colors';
 import { spacing } from '../../styles/tokens';
 import { BookingProgress } from '../payment/BookingProgress';
+import { ConfirmationHours } from '../payment/ConfirmationHours';
 import { getAppointmentStage, type AppointmentStage } from './appointmentStage';
 
 type Appointment = Schemas['Appointment'];
@@ -73,9 +74,11 @@ const stageStyles: Record<AppointmentStage, StageStyle> = {
 /** Says what happened, what comes next and by when. */
 export function StageCard({
   appointment,
+  instructions,
   now,
 }: {
   appointment: Appointment;
+  instructions: Schemas['PaymentInstructions'] | undefined;
   now: number;
 }): ReactElement {
   const { t } = useTranslation('appointments');
@@ -106,6 +109,9 @@ export function StageCard({
       <Text color="textMuted">
         {t(getMessageKey(appointment, stage), options)}
       </Text>
+      {stage === 'inReview' && instructions && (
+        <ConfirmationHours instructions={instructions} now={now} />
+      )}
       {stage !== 'expired' && stage !== 'doctorAbsent' && (
         <BookingProgress status={appointment.status} />
       )}

@@ -33,6 +33,17 @@ export function isAwaitingVisit(
   return isBooked && !isHoldExpired(appointment, now);
 }
 
+/** Returns the deadline to send a receipt, while the hold's clock runs. */
+export function findHoldDeadline(
+  appointment: Appointment,
+  now: number,
+): string | undefined {
+  const isHeld =
+    appointment.status === 'pending_payment' &&
+    !isHoldExpired(appointment, now);
+  return isHeld ? appointment.hold_expires_at : undefined;
+}
+
 export function needsRefundDestination({ refund }: Appointment): boolean {
   return refund?.status === 'due' && !refund.destination;
 }

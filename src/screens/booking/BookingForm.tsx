@@ -16,7 +16,7 @@ import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
 import { QueryState, type QueryResult } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { useIsOnline, useServerNow } from '../../contexts/ApiContext';
+import { useServerNow } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import { isApiError } from '../../services/api/apiError';
@@ -28,6 +28,7 @@ import { createOptionalTextSchema } from '../../utils/schemas';
 import { MINUTE_MS } from '../../utils/time';
 import { SlotPicker, SlotPickerSkeleton } from '../doctors/SlotPicker';
 import { LateConfirmationNotice } from '../payment/LateConfirmationNotice';
+import { BookingButton } from './BookingButton';
 import { BookingTerms } from './BookingTerms';
 
 interface BookingFormProps {
@@ -45,13 +46,6 @@ const bookingSchema = v.object({
   reason: createOptionalTextSchema(MAX_REASON_LENGTH),
 });
 
-/** The errors that only another time can resolve. */
-const SLOT_CONFLICT_CODES = [
-  'slot_taken',
-  'slot_unavailable',
-  'patient_overlap',
-] as const;
-
 export function BookingForm({
   doctor,
   startsAt,
@@ -64,7 +58,6 @@ export function BookingForm({
   const { t } = useTranslation('booking');
   const { formatDateTime, formatDuration, formatMoney } = useFormatters();
   const { haptics } = useServices();
-  const isOnline = useIsOnline();
   const now = useServerNow(MINUTE_MS);
   const booking = useBookAppointment(useIdempotencyKey());
   const [isSlotSheetOpen, setIsSlotSheetOpen] = useState(false);
@@ -109,10 +102,7 @@ export function BookingForm({
     onChangeSlot(nextStartsAt);
   };
 
-  const hasSlotConflict = SLOT_CONFLICT_CODES.some(code =>
-    isApiError(booking.error, code),
-  );
-  const isTooClose = isTooCloseToChange(startsAt, now);
+  const openSlotSheet = (): void => setIsSlotSheetOpen(true);
 
   return (
     <Screen
@@ -121,23 +111,13 @@ export function BookingForm({
       footer={
         <>
           <ErrorNotice error={booking.error} />
-          {hasSlotConflict ? (
-            <Button
-              label={t('chooseAnotherTime')}
-              onPress={() => setIsSlotSheetOpen(true)}
-            />
-          ) : (
-            <Button
-              label={
-                isApiError(booking.error, 'fee_changed')
-                  ? t('confirmNewFee', { fee: formatMoney(doctor.fee_egp) })
-                  : t('confirm')
-              }
-              isLoading={booking.isPending || booking.isSuccess}
-              isDisabled={!isOnline}
-              onPress={() => void confirmBooking()}
-            />
-          )}
+          <BookingButton
+            error={booking.error}
+            feeEgp={doctor.fee_egp}
+            isLoading={booking.isPending || booking.isSuccess}
+            onConfirm={() => void confirmBooking()}
+            onChooseTime={openSlotSheet}
+          />
         </>
       }
     >
@@ -168,8 +148,15 @@ export function BookingForm({
           valueColor="primary"
           isEmphasized
         />
+        <Button
+          variant="outline"
+          size="compact"
+          label={t('changeTime')}
+          isDisabled={booking.isPending}
+          onPress={openSlotSheet}
+        />
       </Card>
-      {isTooClose && (
+      {isTooCloseToChange(startsAt, now) && (
         <Notice
           tone="warning"
           icon="time-outline"
@@ -188,7 +175,7 @@ export function BookingForm({
           multiline
         />
       </Card>
-      <BookingTerms doctor={doctor} canChangeLater={!isTooClose} />
+      <BookingTerms doctor={doctor} startsAt={startsAt} now={now} />
       <BottomSheet
         isVisible={isSlotSheetOpen}
         title={t('chooseAnotherTime')}

@@ -7,23 +7,37 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
+import {
+  isTooCloseToChange,
+  predictHoldDeadline,
+} from '../../utils/appointment';
 
 interface BookingTermsProps {
   doctor: Schemas['Doctor'];
-  canChangeLater: boolean;
+  startsAt: string;
+  now: number;
 }
 
 /** What confirming commits the patient to. */
 export function BookingTerms({
   doctor,
-  canChangeLater,
+  startsAt,
+  now,
 }: BookingTermsProps): ReactElement {
   const { t } = useTranslation(['booking', 'common']);
-  const { formatDoctorName } = useFormatters();
+  const { formatDoctorName, formatInlineDateTime } = useFormatters();
   return (
     <Card>
-      <Term icon="wallet-outline" text={t('terms.payment')} />
-      {canChangeLater && (
+      <Term
+        icon="wallet-outline"
+        text={t('terms.payment', {
+          deadline: formatInlineDateTime(
+            predictHoldDeadline(startsAt, now),
+            now,
+          ),
+        })}
+      />
+      {!isTooCloseToChange(startsAt, now) && (
         <Term icon="swap-horizontal-outline" text={t('terms.change')} />
       )}
       <Term

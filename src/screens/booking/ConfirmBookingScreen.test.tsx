@@ -1,7 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Axios, AxiosError } from 'axios';
 import { changeFee } from '../../../dev/testing/appointmentChanges';
 import { createVisit } from '../../../dev/testing/appointments';
+import {
+  failWithTimeout,
+  setUpRequestInterceptor,
+} from '../../../dev/testing/interceptRequests';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
@@ -13,10 +16,9 @@ import {
 } from '../../../dev/testing/users';
 
 const server = setUpTestServer();
+const interceptor = setUpRequestInterceptor();
 const FIRST_SLOT = '2027-03-07T14:00:00+02:00';
 const CONFIRM = 'Confirm and hold this time';
-
-afterEach(() => jest.restoreAllMocks());
 
 async function openFirstSlot(patient?: TestUser) {
   const doctor = await createDoctor(server);
@@ -86,26 +88,17 @@ test('keeps the reason when another time replaces a taken one', async () => {
 });
 
 test('gives the patient their own hold when a timed-out booking is retried', async () => {
-  const sendRequest = Axios.prototype.request;
-  let hasTimedOut = false;
-  jest.spyOn(Axios.prototype, 'request').mockImplementation(async function (
-    this: Axios,
-    config,
-  ) {
-    const response = await sendRequest.call(this, config);
-    if (
-      !hasTimedOut &&
-      config.method === 'post' &&
-      config.url === '/appointments'
-    ) {
-      hasTimedOut = true;
-      throw new AxiosError('canned timeout', AxiosError.ETIMEDOUT);
-    }
-    return response;
-  });
   const { patient } = await openFirstSlot();
+  await screen.findByText(CONFIRM);
+  interceptor.setHandler(async (config, sendRequest) => {
+    const response = await sendRequest();
+    return config.method === 'post'
+      ? failWithTimeout(config, sendRequest)
+      : response;
+  });
   await pressButton(CONFIRM);
   await screen.findByText(/The connection is too slow/);
+  interceptor.setHandler(null);
 
   await pressButton(CONFIRM);
 
@@ -170,4 +163,48 @@ test('asks for a profile before the first booking', async () => {
   await openFirstSlot(await createUser(server, 'patient'));
 
   expect(await screen.findByLabelText(/Full name/)).toBeOnTheScreen();
+});
+
+test('holds a slot in two taps from Doctors', async () => {
+  await createDoctor(server);
+  await renderApp(server, { user: await createPatient(server) });
+
+  await pressButton(/2:00.PM/);
+  await pressButton(CONFIRM);
+
+  expect(await screen.findByText(/Your time is held until/)).toBeOnTheScreen();
+});
+
+test('names the deadline to pay before the slot is held', async () => {
+  await openFirstSlot();
+
+  expect(
+    await screen.findByText(/We hold the time until today, 1:00.PM/),
+  ).toBeOnTheScreen();
+});
+
+test('changes the time without leaving the screen', async () => {
+  await openFirstSlot();
+
+  await pressButton('Change time');
+  await pressButton(/7 Mar, 6:00.PM/);
+
+  expect(await screen.findByText('Today, 6:00 PM')).toBeOnTheScreen();
+});
+
+test('leads to the appointments when too many are unconfirmed', async () => {
+  const { doctor, patient } = await openFirstSlot();
+  for (const day of ['08', '09', '10']) {
+    await createVisit(server, {
+      doctor,
+      patient,
+      startsAt: `2027-03-${day}T17:00:00+02:00`,
+      status: 'pending_payment',
+    });
+  }
+  await pressButton(CONFIRM);
+
+  await pressButton('View my appointments');
+
+  expect(await screen.findAllByText('Payment due')).toHaveLength(3);
 });

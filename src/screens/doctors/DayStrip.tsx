@@ -44,7 +44,7 @@ export function DayStrip({
         const color = isSelected ? 'onPrimary' : idleColor;
         const freeText = isEmpty
           ? t('slots.noneFree')
-          : t('slots.freeCount', { slotCount: slots.length });
+          : t('slots.freeCount', { count: slots.length });
         return (
           <Touchable
             key={date}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TimePill } from '../../components/TimePill';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../styles/useIsLargeText';
 
 export interface SlotGridProps {
   slots: readonly Schemas['Slot'][];
@@ -14,8 +15,6 @@ export interface SlotGridProps {
   onSelect?: (startsAt: string) => void;
 }
 
-const LARGE_FONT_SCALE = 1.3;
-
 export function SlotGrid({
   slots,
   selectedStartsAt,
@@ -23,13 +22,13 @@ export function SlotGrid({
   onSelect,
 }: SlotGridProps): ReactElement {
   const { formatDateTime, formatTime } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {slots.map(({ starts_at: startsAt }) => (
         <View
           key={startsAt}
-          style={[styles.cell, fontScale > LARGE_FONT_SCALE && styles.wideCell]}
+          style={[styles.cell, isLargeText && styles.wideCell]}
         >
           <TimePill
             label={formatTime(startsAt)}

@@ -11,15 +11,14 @@ import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useIsOnline, useServerNow } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useSubmitPayment } from '../../services/api/payments';
 import type { Schemas } from '../../services/api/types';
 import { useIdempotencyKey } from '../../services/api/useIdempotencyKey';
 import { SECOND_MS } from '../../utils/time';
 import { BookingProgress } from './BookingProgress';
 import { ConfirmationHours } from './ConfirmationHours';
-import { LateConfirmationSwitch } from './LateConfirmationSwitch';
-import { canConfirmBefore, isSlotReleased } from './paymentState';
+import { PaymentNotices } from './PaymentNotices';
+import { isSlotReleased } from './paymentState';
 import { StepCard } from './StepCard';
 import { transferMethodIcons } from './transferAccount';
 import { TransferAddressField } from './TransferAddressField';
@@ -33,13 +32,12 @@ interface PaymentFormProps {
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
-/** The transfer's steps. Once the slot is released, it takes a receipt but shows no account to pay. */
+/** The transfer's steps. Once the slot is released or the doctor is absent, it takes a receipt but shows no account to pay. */
 export function PaymentForm({
   appointment,
   instructions,
 }: PaymentFormProps): ReactElement {
   const { t } = useTranslation('payment');
-  const { formatInlineDateTime } = useFormatters();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const now = useServerNow(CLOCK_INTERVAL_MS);
@@ -71,8 +69,8 @@ export function PaymentForm({
     }
   });
 
-  const { payment, hold_expires_at: holdExpiresAt } = appointment;
   const isReleased = isSlotReleased(appointment, now);
+  const isTransferDue = !isReleased && !appointment.is_doctor_absent;
   const account = instructions.accounts.find(
     candidate => candidate.method === method,
   );
@@ -100,42 +98,15 @@ export function PaymentForm({
       }
     >
       {!isReleased && <BookingProgress status={appointment.status} />}
-      {payment?.reject_reason ? (
-        <Notice
-          tone="danger"
-          title={t('rejected.title')}
-          message={t('rejected.message', { reason: payment.reject_reason })}
-        />
-      ) : null}
-      {isReleased && (
-        <Notice
-          tone="warning"
-          icon="hourglass-outline"
-          title={t('expired.title')}
-          message={t('expired.message')}
-        />
-      )}
-      {!isReleased &&
-        !canConfirmBefore(instructions, appointment.starts_at) && (
-          <LateConfirmationSwitch
-            appointment={appointment}
-            instructions={instructions}
-            now={now}
-          />
-        )}
-      {!isReleased && holdExpiresAt ? (
-        <Notice
-          tone="warning"
-          icon="hourglass-outline"
-          message={t('heldUntil', {
-            deadline: formatInlineDateTime(holdExpiresAt, now),
-          })}
-        />
-      ) : null}
+      <PaymentNotices
+        appointment={appointment}
+        instructions={instructions}
+        now={now}
+      />
 
       <StepCard
         stepNumber={1}
-        title={t(isReleased ? 'transfer.pastTitle' : 'transfer.title')}
+        title={t(isTransferDue ? 'transfer.title' : 'transfer.pastTitle')}
       >
         <ChoiceField
           control={control}
@@ -147,7 +118,7 @@ export function PaymentForm({
             icon: transferMethodIcons[value],
           }))}
         />
-        {!isReleased && account && (
+        {isTransferDue && account && (
           <TransferDetails appointment={appointment} account={account} />
         )}
       </StepCard>

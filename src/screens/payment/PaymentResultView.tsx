@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,9 +12,11 @@ import { useServerNow } from '../../contexts/ApiContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { MINUTE_MS } from '../../utils/time';
+import { useOpenAppointment } from '../appointments/useOpenAppointment';
 import { BookingProgress } from './BookingProgress';
 import { ConfirmationHours } from './ConfirmationHours';
 import type { PaymentResult } from './paymentState';
+import { formatTransferAddress } from './transferAccount';
 
 interface PaymentResultViewProps {
   result: PaymentResult;
@@ -45,17 +46,9 @@ export function PaymentResultView({
     formatInlineDateTime,
     formatMoney,
   } = useFormatters();
-  const navigation = useNavigation();
+  const openAppointment = useOpenAppointment(appointment.id);
   const now = useServerNow(MINUTE_MS);
   const { payment } = appointment;
-
-  // Returns to the appointment if it is in the stack, and replaces this screen otherwise.
-  const openAppointment = (): void =>
-    navigation.dispatch(
-      StackActions.popTo('AppointmentDetail', {
-        appointmentId: appointment.id,
-      }),
-    );
 
   return (
     <Screen
@@ -91,7 +84,7 @@ export function PaymentResultView({
           <InfoRow
             icon="wallet-outline"
             label={t('receipt.sender')}
-            value={payment.sender}
+            value={formatTransferAddress(payment.method, payment.sender)}
             valueDirection="ltr"
           />
           <InfoRow

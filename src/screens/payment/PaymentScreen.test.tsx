@@ -2,8 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   REJECT_REASON,
   rejectProof,
+  reportAbsence,
 } from '../../../dev/testing/appointmentChanges';
-import { createVisit, type TestVisit } from '../../../dev/testing/appointments';
+import {
+  createVisit,
+  submitProof,
+  type TestVisit,
+} from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
@@ -207,4 +212,47 @@ test('disables sending while offline', async () => {
   await act(() => connectivity.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Send receipt' })).toBeDisabled();
+});
+
+test('shows a wallet number typed in Arabic digits in its order', async () => {
+  await openPayment(await createHold());
+  await pressControl('radio', 'Wallet');
+
+  await userEvent.paste(
+    screen.getByLabelText('Your wallet number'),
+    '٠١٠ ١٢٣٤ ٥٦٧٨',
+  );
+
+  expect(screen.getByDisplayValue('010 1234 5678')).toBeOnTheScreen();
+});
+
+test('refuses a short wallet number before anything is sent', async () => {
+  await openPayment(await createHold());
+  await pressControl('radio', 'Wallet');
+  await userEvent.paste(screen.getByLabelText('Your wallet number'), '0101234');
+
+  await pressButton('Send receipt');
+
+  expect(
+    await screen.findByText(/Enter a valid mobile number/),
+  ).toBeOnTheScreen();
+});
+
+test('shows the sending wallet in its national form', async () => {
+  const visit = await createHold();
+  await openPayment(visit);
+
+  await submitProof(visit);
+
+  expect(await screen.findByText('01012345678')).toBeOnTheScreen();
+});
+
+test('hides the account to pay once the doctor cannot attend', async () => {
+  const visit = await createHold();
+  await openPayment(visit);
+
+  await reportAbsence(visit);
+
+  await screen.findByText(/Don’t transfer until you have chosen/);
+  expect(screen.queryByRole('button', { name: /Copy InstaPay/ })).toBeNull();
 });

@@ -14,6 +14,8 @@ import { useIsOnline } from '../../contexts/ApiContext';
 import { useSaveRefundDestination } from '../../services/api/payments';
 import type { Schemas } from '../../services/api/types';
 import {
+  formatTransferAddress,
+  isValidTransferAddress,
   TRANSFER_METHODS,
   transferAddressSchema,
   transferMethodIcons,
@@ -29,10 +31,20 @@ interface RefundDestinationSheetProps {
   onClose: () => void;
 }
 
-const destinationSchema = v.object({
-  method: transferMethodSchema,
-  address: transferAddressSchema,
-});
+const destinationSchema = v.pipe(
+  v.object({
+    method: transferMethodSchema,
+    address: transferAddressSchema,
+  }),
+  v.forward(
+    v.partialCheck(
+      [['method'], ['address']],
+      ({ method, address }) => isValidTransferAddress(method, address),
+      'invalid_phone',
+    ),
+    ['address'],
+  ),
+);
 
 /** Asks where to send the patient's refunds, and saves the answer. Closing it keeps what was typed. */
 export function RefundDestinationSheet({
@@ -46,7 +58,12 @@ export function RefundDestinationSheet({
   const saveDestination = useSaveRefundDestination();
   const { control, handleSubmit, setError } = useForm({
     resolver: valibotResolver(destinationSchema),
-    values: destination ?? { method: 'instapay' as const, address: '' },
+    values: {
+      method: destination?.method ?? 'instapay',
+      address: destination
+        ? formatTransferAddress(destination.method, destination.address)
+        : '',
+    },
   });
   const method = useWatch({ control, name: 'method' });
 

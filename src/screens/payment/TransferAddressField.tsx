@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { KeyboardTypeOptions } from 'react-native';
+import type { InputModeOptions } from 'react-native';
 import type { FieldProps } from '../../components/form/FieldFrame';
 import { TextField } from '../../components/form/TextField';
 import type { Schemas } from '../../services/api/types';
 
-const keyboardTypes: Record<Schemas['TransferMethod'], KeyboardTypeOptions> = {
-  instapay: 'email-address',
-  wallet: 'phone-pad',
+const inputModes: Record<Schemas['TransferMethod'], InputModeOptions> = {
+  instapay: 'email',
+  wallet: 'tel',
   // An IBAN has letters.
-  bank: 'default',
+  bank: 'text',
 };
 
 /** The address of a transfer's account, with the keyboard that `method` needs. */
@@ -23,7 +23,7 @@ export function TransferAddressField<Values extends FieldValues, Output>({
     <TextField
       {...fieldProps}
       direction="ltr"
-      keyboardType={keyboardTypes[method]}
+      inputMode={inputModes[method]}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="done"

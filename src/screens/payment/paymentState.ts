@@ -24,7 +24,7 @@ export function getPaymentResult({
       if (payment?.status === 'confirmed') {
         return 'refund';
       }
-      return cancelledBy === 'patient' ? 'nothingDue' : null;
+      return cancelledBy === 'patient' && !payment ? 'nothingDue' : null;
     default:
       return 'confirmed';
   }

@@ -1,7 +1,8 @@
+import * as v from 'valibot';
 import type { IconName } from '../../components/Icon';
 import type { Schemas } from '../../services/api/types';
-import * as v from 'valibot';
 import { normalizeDigits } from '../../utils/digits';
+import { formatPhone, normalizePhone } from '../../utils/phone';
 import { createRequiredTextSchema } from '../../utils/schemas';
 
 const MAX_ADDRESS_LENGTH = 100;
@@ -26,3 +27,20 @@ export const transferAddressSchema = v.pipe(
   createRequiredTextSchema(MAX_ADDRESS_LENGTH),
   v.transform(normalizeDigits),
 );
+
+export function isValidTransferAddress(
+  method: Schemas['TransferMethod'],
+  address: string,
+): boolean {
+  return method !== 'wallet' || normalizePhone(address) !== null;
+}
+
+/** Wallets are stored in E.164, and wallet apps show and take the national form. */
+export function formatTransferAddress(
+  method: Schemas['TransferMethod'],
+  address: string,
+): string {
+  return method === 'wallet'
+    ? formatPhone(address).replace(/\s/g, '')
+    : address;
+}

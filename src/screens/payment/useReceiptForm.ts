@@ -4,7 +4,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { useUserStorage } from '../../contexts/SessionContext';
 import type { Schemas } from '../../services/api/types';
-import { transferAddressSchema, transferMethodSchema } from './transferAccount';
+import {
+  formatTransferAddress,
+  isValidTransferAddress,
+  transferAddressSchema,
+  transferMethodSchema,
+} from './transferAccount';
 
 type Receipt = Schemas['PaymentRequest'];
 
@@ -14,11 +19,21 @@ interface ReceiptDraft {
   receipt: Receipt;
 }
 
-const receiptSchema = v.object({
-  proof_path: v.pipe(v.string(), v.nonEmpty('required')),
-  method: transferMethodSchema,
-  sender: transferAddressSchema,
-});
+const receiptSchema = v.pipe(
+  v.object({
+    proof_path: v.pipe(v.string(), v.nonEmpty('required')),
+    method: transferMethodSchema,
+    sender: transferAddressSchema,
+  }),
+  v.forward(
+    v.partialCheck(
+      [['method'], ['sender']],
+      ({ method, sender }) => isValidTransferAddress(method, sender),
+      'invalid_phone',
+    ),
+    ['sender'],
+  ),
+);
 
 /** The receipt form, which keeps a draft in encrypted storage so that it survives a restart. */
 export function useReceiptForm(
@@ -41,7 +56,9 @@ export function useReceiptForm(
       return {
         proof_path: '',
         method: payment?.method ?? defaultMethod,
-        sender: payment?.sender ?? '',
+        sender: payment
+          ? formatTransferAddress(payment.method, payment.sender)
+          : '',
       };
     },
   });
