@@ -46,6 +46,8 @@ export function useReceiptForm(
 
   const form = useForm<Receipt>({
     resolver: valibotResolver(receiptSchema),
+    // Otherwise a missing image would stop the schema before it checks the sender against the method.
+    criteriaMode: 'all',
     defaultValues: async () => {
       const draft = await storage
         .read<ReceiptDraft>(draftKey)
