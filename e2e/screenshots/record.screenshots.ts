@@ -51,7 +51,7 @@ defineScenario('record', async context => {
   });
   await captureText(
     '06-outcome-superseded',
-    i18n.t('record:outcome.supersededNotice'),
+    i18n.t('record:outcome.supersededNotice', { context: 'female' }),
   );
   await press(i18n.t('record:outcome.openCorrection'));
 

@@ -185,11 +185,11 @@ defineScenario('outcome', async context => {
     outcome.prescriptions[0]?.drug,
   );
   await fillField(
-    i18n.t('schedule:editor.dose'),
+    i18n.t('record:outcome.dose'),
     outcome.prescriptions[0]?.dose,
   );
   await fillField(
-    i18n.t('schedule:editor.duration'),
+    i18n.t('record:outcome.duration'),
     outcome.prescriptions[0]?.duration,
   );
   await captureText(

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { setOnline } from './controls';
 import { failRequests, stallRequests } from './routes';
 import type { ScenarioContext } from './scenarios';
 
@@ -50,11 +51,7 @@ export function createSteps(
   return {
     press: name => page.getByRole('button', { name }).last().click(),
     openTab: name => page.getByRole('tab', { name }).click(),
-    setOnline: isOnline =>
-      page.evaluate(
-        value => window.preview.connectivity.setOnline(value),
-        isOnline,
-      ),
+    setOnline: isOnline => setOnline(page, isOnline),
     captureText,
     async captureLoadingAndError(prefix, route, open) {
       await stallRequests(page, route);

@@ -12,6 +12,8 @@ export const record = {
     title: 'Visit outcome',
     diagnosis: 'Diagnosis',
     prescriptions: 'Prescriptions',
+    dose: 'Dose',
+    duration: 'Duration',
     advice: 'Advice',
     followUp: 'Follow-up',
     patient: 'Patient',

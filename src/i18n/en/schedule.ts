@@ -94,11 +94,11 @@ export const schedule = {
     correctionTitle: 'Write a correction',
     correctionNotice:
       'The signed outcome stays in the record, and is marked as superseded once you sign this one.',
+    originalNotShared:
+      'The record isn’t shared with you, so the earlier text isn’t shown. Write the whole outcome again, with every medicine.',
     medicineNumber: 'Medicine {{position, number}}',
     drug: 'Medicine name',
-    dose: 'Dose',
     dosePlaceholder: '5 mg, once a day',
-    duration: 'Duration',
     durationPlaceholder: '30 days',
     addMedicine: 'Add a medicine',
     removeMedicine: 'Remove medicine {{position, number}}',
@@ -106,7 +106,7 @@ export const schedule = {
       empty: 'Only you can see the draft. It saves as you type.',
       saving: 'Saving…',
       saved: 'Draft saved',
-      local: 'Saved on this phone. We’ll send it when we can.',
+      local: 'Saved on this phone only, for now.',
     },
     offline: 'You’re offline. Keep writing: the draft is saved on this phone.',
     preview: 'Preview',
@@ -123,6 +123,10 @@ export const schedule = {
     title: 'Preview',
     notice:
       'This is what the patient will see. Once signed, it can’t be edited.',
+    correctionNotice:
+      'Once signed, this correction replaces the earlier outcome and can’t be edited.',
+    changed:
+      'This draft was changed on another device. Read it again before you sign.',
     sign: 'Sign',
     confirmTitle: 'Sign this outcome?',
     confirmMessage:

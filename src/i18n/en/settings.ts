@@ -26,7 +26,7 @@ export const settings = {
     title: 'Sign out?',
     confirm: 'Yes, sign out',
     message:
-      'Everything saved on this phone is removed, including unsent messages. Your account stays as it is.',
+      'Everything saved on this phone is removed, including unsent messages and drafts. Your account stays as it is.',
   },
   privacy: {
     title: 'Privacy',

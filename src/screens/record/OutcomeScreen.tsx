@@ -13,7 +13,6 @@ import { useCurrentUser } from '../../contexts/SessionContext';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
-import { isAccessError } from '../../services/api/apiError';
 import { useOutcome } from '../../services/api/outcomes';
 import type { Schemas } from '../../services/api/types';
 import { OutcomeDocument } from './OutcomeDocument';
@@ -29,14 +28,9 @@ export function OutcomeScreen({
   const { t } = useTranslation('record');
   const user = useCurrentUser();
   const query = useOutcome(route.params.outcomeId);
-  // Loaded data survives a failed refetch, but must not survive the end of a grant.
-  const isAccessDenied = isAccessError(query.error);
 
   return (
-    <QueryScreen
-      title={t('outcome.title')}
-      query={isAccessDenied ? { ...query, data: undefined } : query}
-    >
+    <QueryScreen title={t('outcome.title')} query={query}>
       {outcome => {
         const isOwnRecord = outcome.patient_id === user.id;
         return (
@@ -102,7 +96,7 @@ function VersionNotice({ outcome }: { outcome: Outcome }): ReactElement | null {
       <Notice
         tone="warning"
         title={t('outcome.superseded')}
-        message={t('outcome.supersededNotice')}
+        message={t('outcome.supersededNotice', { context: outcome.doctor.sex })}
         action={{
           label: t('outcome.openCorrection'),
           onPress: () =>

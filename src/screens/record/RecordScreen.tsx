@@ -12,6 +12,7 @@ import { TabScreen } from '../../components/TabScreen';
 import type { PatientTabScreenProps } from '../../routes/types';
 import { useCareTeam } from '../../services/api/careTeam';
 import { useRecord } from '../../services/api/outcomes';
+import { useInvalidate } from '../../services/api/queryKeys';
 import { spacing } from '../../styles/tokens';
 import { OutcomeCard } from './OutcomeCard';
 
@@ -20,6 +21,7 @@ export function RecordScreen({
 }: PatientTabScreenProps<'Record'>): ReactElement {
   const { t } = useTranslation('record');
   const recordQuery = useRecord();
+  const invalidate = useInvalidate();
 
   return (
     <TabScreen
@@ -34,6 +36,7 @@ export function RecordScreen({
         query={recordQuery}
         keyExtractor={outcome => outcome.id}
         renderItem={({ item }) => <OutcomeCard outcome={item} />}
+        onRefresh={() => invalidate('outcomes', 'care_team')}
         empty={
           <EmptyState
             illustration="record"

@@ -26,14 +26,19 @@ export function formatOutcomeText(
     doctor.specialty.name_ar,
     doctor.specialty.name_en,
   );
-  const prescriptionLines = outcome.prescriptions.map(
-    ({ drug, dose, duration }) =>
-      `- ${formatters.formatList([drug, dose, duration].filter(Boolean))}`,
-  );
+  // One value a line: on one line, bidirectional layout puts a Latin drug's strength next to an Arabic dose.
+  const prescriptionLines = outcome.prescriptions
+    .flatMap(({ drug, dose, duration }) => [
+      `- ${drug}`,
+      dose && `  ${t('outcome.dose')}: ${dose}`,
+      duration && `  ${t('outcome.duration')}: ${duration}`,
+    ])
+    .filter(Boolean);
 
   const paragraphs = [
     t('outcome.shareHeading'),
-    outcome.superseded_by_outcome_id && t('outcome.supersededNotice'),
+    outcome.superseded_by_outcome_id &&
+      t('outcome.supersededNotice', { context: doctor.sex }),
     outcome.corrects_outcome_id && t('outcome.correctionNotice'),
     [
       `${t('outcome.patient')}: ${outcome.patient_name}`,

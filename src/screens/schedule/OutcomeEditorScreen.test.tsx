@@ -52,6 +52,13 @@ async function listOutcomes(): Promise<Schemas['Outcome'][]> {
     .items;
 }
 
+function saveDraftOnAnotherDevice(diagnosis: string): Promise<unknown> {
+  return visit.doctor.api.post('/appointments/{id}/outcomes', {
+    path: { id: visit.appointment.id },
+    body: { diagnosis, prescriptions: [], advice: '', follow_up: '' },
+  });
+}
+
 async function waitForDraft(diagnosis: string): Promise<void> {
   await waitFor(async () =>
     expect(await listOutcomes()).toMatchObject([
@@ -83,6 +90,33 @@ test('an open editor locks when the outcome is signed on another device', async 
   await signOutcome(visit);
 
   expect(await screen.findByText('This outcome is signed')).toBeOnTheScreen();
+});
+
+test('a draft that changed after its preview is shown again and not signed', async () => {
+  await openEditor();
+  await fillField('Diagnosis', 'Tension headache');
+  await pressButton('Preview');
+  await pressButton('Sign');
+  await saveDraftOnAnotherDevice('Migraine');
+
+  await pressButton('Sign and publish');
+
+  await screen.findByText(/changed on another device/);
+  expect(screen.getByText('Migraine')).toBeOnTheScreen();
+  expect(await listOutcomes()).toMatchObject([{ status: 'draft' }]);
+});
+
+test("the editor opens with the server's draft, not an older cached one", async () => {
+  await saveDraftOnAnotherDevice('Tension');
+  await openVisit();
+  await screen.findByRole('button', { name: 'Continue the draft' });
+  await saveDraftOnAnotherDevice('Tension headache');
+
+  await pressButton('Continue the draft');
+
+  expect(await screen.findByLabelText('Diagnosis')).toHaveDisplayValue(
+    'Tension headache',
+  );
 });
 
 test('saves the draft while the doctor types', async () => {
@@ -169,6 +203,20 @@ test('a correction starts from the signed outcome and links it', async () => {
     advice: original.advice,
     corrects_outcome_id: original.id,
   });
+});
+
+test('a correction without access to the record asks for the whole outcome', async () => {
+  await signOutcome(visit);
+  await visit.patient.api.delete('/care-team/{doctor_id}', {
+    path: { doctor_id: visit.doctor.id },
+  });
+  await openVisit();
+
+  await pressButton('Write a correction');
+
+  expect(
+    await screen.findByText(/Write the whole outcome again/),
+  ).toBeOnTheScreen();
 });
 
 test('a discarded draft is gone from the server and the editor', async () => {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { useIsOnline } from '../../contexts/ApiContext';
 import type { ScreenProps } from '../../routes/types';
 import { useVisitOutcomes } from '../../services/api/outcomes';
 import { OutcomeForm } from './OutcomeForm';
@@ -18,6 +19,11 @@ export function OutcomeEditorScreen({
   const target = route.params;
   const outcomesQuery = useVisitOutcomes(target.appointmentId);
   const unsentDraft = useUnsentDraft(target).data;
+  // The form keeps its first values, and a cached draft may be older than the server's.
+  const [wasOnlineAtMount] = useState(useIsOnline());
+  const isDraftKnown =
+    unsentDraft !== undefined &&
+    (outcomesQuery.isFetchedAfterMount || !wasOnlineAtMount);
   const title = target.correctsOutcomeId
     ? t('editor.correctionTitle')
     : t('editor.title');
@@ -26,9 +32,7 @@ export function OutcomeEditorScreen({
     <QueryScreen
       title={title}
       query={
-        unsentDraft === undefined
-          ? { ...outcomesQuery, data: undefined }
-          : outcomesQuery
+        isDraftKnown ? outcomesQuery : { ...outcomesQuery, data: undefined }
       }
     >
       {({ draft, signed }) => {
@@ -54,6 +58,7 @@ export function OutcomeEditorScreen({
             title={title}
             target={target}
             draftId={draft?.id}
+            canReadSignedOutcome={signed !== undefined}
             baselineValues={baselineValues}
             initialValues={unsentDraft ?? baselineValues}
           />

@@ -31,6 +31,8 @@ interface Props {
   target: DraftTarget;
   /** Absent until the server has a draft. */
   draftId?: string;
+  /** False when the patient has revoked access, so a correction cannot start from the signed text. */
+  canReadSignedOutcome: boolean;
   baselineValues: OutcomeValues;
   initialValues: OutcomeValues;
 }
@@ -39,6 +41,7 @@ export function OutcomeForm({
   title,
   target,
   draftId,
+  canReadSignedOutcome,
   baselineValues,
   initialValues,
 }: Props): ReactElement {
@@ -109,6 +112,9 @@ export function OutcomeForm({
     >
       {target.correctsOutcomeId !== undefined && (
         <Notice message={t('editor.correctionNotice')} />
+      )}
+      {target.correctsOutcomeId !== undefined && !canReadSignedOutcome && (
+        <Notice tone="warning" message={t('editor.originalNotShared')} />
       )}
       <Card>
         <TextField

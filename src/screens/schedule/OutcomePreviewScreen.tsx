@@ -10,7 +10,8 @@ import { useToast } from '../../components/Toast';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { ScreenProps } from '../../routes/types';
-import { useOutcome, useSignOutcome } from '../../services/api/outcomes';
+import { useOutcomePreview, useSignOutcome } from '../../services/api/outcomes';
+import type { Schemas } from '../../services/api/types';
 import { OutcomeDocument } from '../record/OutcomeDocument';
 
 /** This screen and the editor under it. */
@@ -24,13 +25,21 @@ export function OutcomePreviewScreen({
   const { haptics } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const query = useOutcome(route.params.outcomeId);
+  const query = useOutcomePreview(route.params.outcomeId);
   const signOutcome = useSignOutcome();
-  const [isConfirming, setIsConfirming] = useState(false);
+  // The sheet confirms one version, and closes when a refetch brings another.
+  const [confirmingUpdatedAt, setConfirmingUpdatedAt] = useState<string | null>(
+    null,
+  );
   const returnToVisit = (): void => navigation.pop(EDITING_SCREEN_COUNT);
 
-  function confirmSigning(): void {
-    signOutcome.mutate(route.params.outcomeId, {
+  function openConfirmation(draft: Schemas['Outcome']): void {
+    signOutcome.reset();
+    setConfirmingUpdatedAt(draft.updated_at);
+  }
+
+  function confirmSigning(draft: Schemas['Outcome']): void {
+    signOutcome.mutate(draft, {
       onSuccess: () => {
         haptics.triggerFeedback('success');
         showToast(t('preview.signed'));
@@ -52,7 +61,7 @@ export function OutcomePreviewScreen({
                 icon="lock-closed"
                 label={t('preview.sign')}
                 isDisabled={!isOnline}
-                onPress={() => setIsConfirming(true)}
+                onPress={() => openConfirmation(outcome)}
               />
             ) : (
               <Button
@@ -63,21 +72,50 @@ export function OutcomePreviewScreen({
           }
         >
           {outcome.status === 'draft' && (
-            <Notice icon="eye-outline" message={t('preview.notice')} />
+            <DraftNotice
+              draft={outcome}
+              hasChanged={
+                confirmingUpdatedAt !== null &&
+                confirmingUpdatedAt !== outcome.updated_at
+              }
+            />
           )}
           <OutcomeDocument outcome={outcome} />
           <ConfirmSheet
-            isVisible={isConfirming && outcome.status === 'draft'}
+            isVisible={confirmingUpdatedAt === outcome.updated_at}
             title={t('preview.confirmTitle')}
             message={t('preview.confirmMessage')}
             confirmLabel={t('preview.confirm')}
             isLoading={signOutcome.isPending}
             error={signOutcome.error}
-            onConfirm={confirmSigning}
-            onClose={() => setIsConfirming(false)}
+            onConfirm={() => confirmSigning(outcome)}
+            onClose={() => setConfirmingUpdatedAt(null)}
           />
         </Screen>
       )}
     </QueryScreen>
+  );
+}
+
+function DraftNotice({
+  draft,
+  hasChanged,
+}: {
+  draft: Schemas['Outcome'];
+  hasChanged: boolean;
+}): ReactElement {
+  const { t } = useTranslation('schedule');
+  if (hasChanged) {
+    return <Notice tone="warning" message={t('preview.changed')} />;
+  }
+  return (
+    <Notice
+      icon="eye-outline"
+      message={
+        draft.corrects_outcome_id === undefined
+          ? t('preview.notice')
+          : t('preview.correctionNotice')
+      }
+    />
   );
 }

@@ -17,7 +17,7 @@ export function PrescriptionFields({
 }: {
   control: Control<OutcomeValues>;
 }): ReactElement {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'record']);
   const { fields, append, remove } = useFieldArray({
     control,
     name: 'prescriptions',
@@ -54,14 +54,14 @@ export function PrescriptionFields({
           <TextField
             control={control}
             name={`prescriptions.${index}.dose`}
-            label={t('editor.dose')}
+            label={t('record:outcome.dose')}
             placeholder={t('editor.dosePlaceholder')}
             autoCorrect={false}
           />
           <TextField
             control={control}
             name={`prescriptions.${index}.duration`}
-            label={t('editor.duration')}
+            label={t('record:outcome.duration')}
             placeholder={t('editor.durationPlaceholder')}
           />
         </Card>

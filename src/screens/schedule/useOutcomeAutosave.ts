@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -63,12 +63,15 @@ export function useOutcomeAutosave(options: AutosaveOptions): OutcomeAutosave {
   const [savedContent, setSavedContent] = useState(() =>
     JSON.stringify(baselineValues),
   );
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const storageKey = getStorageKey(target);
   const content = JSON.stringify(values);
   const hasUnsentChanges = content !== savedContent;
   const shouldSend = hasUnsentChanges && isOnline && !isPaused;
 
   async function saveNow(): Promise<Schemas['Outcome']> {
+    // A second save would make the previewed version stale.
+    clearTimeout(timer.current);
     const draft = await saveDraft.mutateAsync({
       ...values,
       corrects_outcome_id: target.correctsOutcomeId,
@@ -92,10 +95,10 @@ export function useOutcomeAutosave(options: AutosaveOptions): OutcomeAutosave {
     () => void saveNow().catch(() => undefined),
   );
   useEffect(() => {
-    const timer = shouldSend
-      ? setTimeout(() => sendInBackground(), AUTOSAVE_DELAY_MS)
-      : undefined;
-    return () => clearTimeout(timer);
+    if (shouldSend) {
+      timer.current = setTimeout(() => sendInBackground(), AUTOSAVE_DELAY_MS);
+    }
+    return () => clearTimeout(timer.current);
   }, [shouldSend, content]);
 
   const sendOnUnmount = useEffectEvent(() => {

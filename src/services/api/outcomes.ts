@@ -21,10 +21,6 @@ export type PagedOutcomes = UseInfiniteQueryResult<Outcome[]>;
 
 const recordKey = [...queryKeys.outcomes, 'record'];
 
-function getDetailKey(outcomeId: string): QueryKey {
-  return [...queryKeys.outcomes, 'detail', outcomeId];
-}
-
 function getVisitKey(appointmentId: string): QueryKey {
   return [...queryKeys.outcomes, 'visit', appointmentId];
 }
@@ -62,6 +58,7 @@ export function useSharedRecord(patientId: string): PagedOutcomes {
         query: { patient_id: patientId, cursor: pageParam },
       }),
     gcTime: 0,
+    meta: { isRevocable: true },
   });
 }
 
@@ -70,12 +67,23 @@ export function useOutcome(outcomeId: string): UseQueryResult<Outcome> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: getDetailKey(outcomeId),
+    queryKey: [...queryKeys.outcomes, 'detail', outcomeId],
     queryFn: () => api.get('/outcomes/{id}', { path: { id: outcomeId } }),
     initialData: () =>
       flattenPages(
         queryClient.getQueryData<InfiniteData<OutcomeList>>(recordKey),
       ).find(outcome => outcome.id === outcomeId),
+    gcTime: 0,
+    meta: { isRevocable: true },
+  });
+}
+
+/** A draft as the server holds it, which is the text that signing locks. */
+export function useOutcomePreview(outcomeId: string): UseQueryResult<Outcome> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.outcomes, 'preview', outcomeId],
+    queryFn: () => api.get('/outcomes/{id}', { path: { id: outcomeId } }),
     gcTime: 0,
   });
 }
@@ -149,11 +157,13 @@ export function useDiscardOutcomeDraft(
   });
 }
 
-export function useSignOutcome(): UseMutationResult<Outcome, Error, string> {
+/** Signs exactly the given version of a draft. It fails with `stale_state` after a later save. */
+export function useSignOutcome(): UseMutationResult<Outcome, Error, Outcome> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
-    mutationFn: id => api.post('/outcomes/{id}/sign', { path: { id } }),
+    mutationFn: ({ id, updated_at }) =>
+      api.post('/outcomes/{id}/sign', { path: { id }, query: { updated_at } }),
     onSuccess: () => invalidate('outcomes', 'appointments'),
   });
 }

@@ -1,18 +1,27 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isApiError } from './apiError';
+import { isAccessError, isApiError } from './apiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
       /** Keeps the query's data in the encrypted offline cache. */
       persist?: boolean;
+      /** Drops the query's data when a refetch gets 403 or 404. By default a failure keeps it. */
+      isRevocable?: boolean;
     };
   }
 }
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, query) => {
+        if (query.meta?.isRevocable && isAccessError(error)) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         // Offline, a query without data fails and shows why, instead of loading forever.
