@@ -299,5 +299,11 @@ defineScenario(
       getButton(page, i18n.t('messages:empty.action')),
     ).toBeVisible();
     await capture(page, 'thread-doctor-unavailable');
+
+    await doctor.api.delete('/me');
+    await expect(
+      page.getByText(i18n.t('messages:deleted.title')),
+    ).toBeVisible();
+    await capture(page, 'thread-deleted');
   },
 );

@@ -47,6 +47,10 @@ export const messages = {
     removeImage: 'حذف الصورة',
     imageReady: 'الصورة جاهزة للإرسال.',
   },
+  deleted: {
+    title: 'تم حذف هذه المحادثة',
+    message: 'الطرف الآخر حذف حسابه، وحُذفت الرسائل معه.',
+  },
   closed: {
     title: 'هذه المحادثة مغلقة',
     follow_up_ended:

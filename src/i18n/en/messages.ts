@@ -44,6 +44,11 @@ export const messages = {
     removeImage: 'Remove the photo',
     imageReady: 'The photo is ready to send.',
   },
+  deleted: {
+    title: 'This conversation was deleted',
+    message:
+      'The other person deleted their account, and the messages with it.',
+  },
   closed: {
     title: 'This conversation is closed',
     follow_up_ended:

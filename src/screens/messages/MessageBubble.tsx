@@ -16,6 +16,7 @@ import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import type { MessageRow, MessageStatus } from './messageRows';
+import { isolatePhoneNumbers } from './phoneNumbers';
 
 interface MessageBubbleProps extends Omit<MessageRow, 'startsDay'> {
   /** The separator above the first message of a day. */
@@ -102,7 +103,7 @@ export const MessageBubble = memo(function MessageBubble(
         )}
         {body !== '' && (
           <Text selectable direction="content" color={text}>
-            {body}
+            {isolatePhoneNumbers(body)}
           </Text>
         )}
         <View style={styles.details}>

@@ -202,7 +202,7 @@ test('an open thread is removed when the other side deletes their account', asyn
   await doctor.api.delete('/me');
 
   expect(
-    await screen.findByText('This is no longer available.'),
+    await screen.findByText('This conversation was deleted'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Get well soon')).not.toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -15,6 +16,7 @@ import { useIsSocketReady } from '../../contexts/SocketContext';
 import { useObservable } from '../../contexts/useObservable';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
+import { isApiError } from '../../services/api/apiError';
 import {
   useParticipantThreadId,
   useThreadHistory,
@@ -60,12 +62,21 @@ function ThreadByParticipant({
 
 function ThreadById({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation('messages');
+  const query = useThreadHistory(threadId);
+
+  if (isApiError(query.error, 'not_found')) {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState
+          illustration="messages"
+          title={t('deleted.title')}
+          message={t('deleted.message')}
+        />
+      </Screen>
+    );
+  }
   return (
-    <QueryScreen
-      title={t('title')}
-      query={useThreadHistory(threadId)}
-      skeleton={<ThreadSkeleton />}
-    >
+    <QueryScreen title={t('title')} query={query} skeleton={<ThreadSkeleton />}>
       {/* A notification can point this screen at another thread, which must not inherit the draft. */}
       {history => <LoadedThread key={threadId} history={history} />}
     </QueryScreen>
