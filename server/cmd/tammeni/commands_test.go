@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tammeni.app/server/dev/serverprocess"
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/auth"
 	"tammeni.app/server/internal/config"
@@ -17,10 +18,15 @@ import (
 	"tammeni.app/server/internal/servertest"
 )
 
+// newOperator returns a deployment with no variable but the DATABASE_URL of s.
+func newOperator(s *servertest.Server) deployment {
+	return deployment{serverprocess.Deployment{BinaryPath: binaryPath, Environment: map[string]string{"DATABASE_URL": s.Config.Database.URL}}}
+}
+
 func TestUnknownCommandPrintsTheUsage(t *testing.T) {
 	t.Parallel()
 
-	assert.Contains(t, deployment{}.requireFailure(t, "grant-staff"), "Usage: tammeni")
+	assert.Contains(t, newDeployment(t, "").requireFailure(t, "grant-staff"), "Usage: tammeni")
 }
 
 func TestGrantStaffTakesEffectInARunningSession(t *testing.T) {
@@ -28,7 +34,7 @@ func TestGrantStaffTakesEffectInARunningSession(t *testing.T) {
 	s := servertest.New(t)
 	user := s.NewUser(auth.RoleNone)
 
-	deployment{"DATABASE_URL": s.Config.Database.URL}.requireSuccess(t, "grant-staff", user.UserID.String())
+	newOperator(s).requireSuccess(t, "grant-staff", user.UserID.String())
 
 	user.Get("/staff/summary").RequireStatus(http.StatusOK)
 }
@@ -38,7 +44,7 @@ func TestRevokeStaffTakesEffectInARunningSession(t *testing.T) {
 	s := servertest.New(t)
 	staff := s.NewStaff()
 
-	deployment{"DATABASE_URL": s.Config.Database.URL}.requireSuccess(t, "revoke-staff", staff.UserID.String())
+	newOperator(s).requireSuccess(t, "revoke-staff", staff.UserID.String())
 
 	staff.Get("/staff/summary").RequireStatus(http.StatusForbidden)
 }
@@ -47,14 +53,14 @@ func TestGrantStaffIsAudited(t *testing.T) {
 	t.Parallel()
 	s := servertest.New(t)
 
-	deployment{"DATABASE_URL": s.Config.Database.URL}.requireSuccess(t, "grant-staff", s.NewUser(auth.RoleNone).UserID.String())
+	newOperator(s).requireSuccess(t, "grant-staff", s.NewUser(auth.RoleNone).UserID.String())
 
 	assert.Equal(t, 1, s.CountRows("audit_entries"))
 }
 
 func TestGrantStaffRefusesAnUnknownUser(t *testing.T) {
 	t.Parallel()
-	operator := deployment{"DATABASE_URL": servertest.New(t).Config.Database.URL}
+	operator := newOperator(servertest.New(t))
 
 	assert.Contains(t, operator.requireFailure(t, "grant-staff", uuid.Max.String()), "user not found")
 }
@@ -71,12 +77,11 @@ func TestRowsAndImagesOpenAfterRotateKeys(t *testing.T) {
 	expectedExport := servertest.Decode[api.AccountExport](patient.Get("/me/export"))
 	expectedProof := patient.Get(proofPath).RequireStatus(http.StatusOK).Body
 	newMasterKey := bytes.Repeat([]byte{7}, encryption.KeySize)
+	operator := newOperator(s)
+	operator.Environment["MASTER_KEY"] = base64.StdEncoding.EncodeToString(newMasterKey)
+	operator.Environment["PREVIOUS_MASTER_KEY"] = base64.StdEncoding.EncodeToString(s.Config.Encryption.MasterKey)
 
-	deployment{
-		"DATABASE_URL":        s.Config.Database.URL,
-		"MASTER_KEY":          base64.StdEncoding.EncodeToString(newMasterKey),
-		"PREVIOUS_MASTER_KEY": base64.StdEncoding.EncodeToString(s.Config.Encryption.MasterKey),
-	}.requireSuccess(t, "rotate-keys")
+	operator.requireSuccess(t, "rotate-keys")
 
 	s.Config.Encryption = config.Encryption{MasterKey: newMasterKey}
 	patient = patient.WithNode(s.StartNode())

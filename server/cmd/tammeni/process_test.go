@@ -1,26 +1,16 @@
 package main_test
 
 import (
-	"bufio"
 	"bytes"
-	"crypto/ecdsa"
-	"crypto/elliptic"
-	"crypto/rand"
-	"crypto/x509"
-	"encoding/json"
-	"encoding/pem"
-	"fmt"
-	"io"
+	"context"
 	"net/http"
 	"net/http/httptest"
 	"os"
-	"os/exec"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"tammeni.app/server/dev/sample"
+	"tammeni.app/server/dev/serverprocess"
 )
 
 // binaryPath is the production binary, which TestMain builds.
@@ -32,15 +22,15 @@ func TestMain(m *testing.M) {
 		panic(err)
 	}
 	defer os.RemoveAll(directory)
-	binaryPath = filepath.Join(directory, "tammeni")
-	if output, err := exec.Command("go", "build", "-o", binaryPath, ".").CombinedOutput(); err != nil {
-		panic(fmt.Errorf("build the binary: %w\n%s", err, output))
+	if binaryPath, err = serverprocess.Build(context.Background(), directory); err != nil {
+		panic(err)
 	}
 	m.Run()
 }
 
-// deployment is the whole environment of the binary.
-type deployment map[string]string
+type deployment struct {
+	serverprocess.Deployment
+}
 
 // newDeployment returns a complete configuration. Its HTTPS proxy refuses
 // every request, so the binary reaches nothing outside the test.
@@ -50,74 +40,38 @@ func newDeployment(t *testing.T, databaseURL string) deployment {
 		writer.WriteHeader(http.StatusBadGateway)
 	}))
 	t.Cleanup(proxy.Close)
-	appleKey, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
+	created, err := serverprocess.NewDeployment(binaryPath, databaseURL, t.TempDir())
 	require.NoError(t, err)
-	encodedKey, err := x509.MarshalPKCS8PrivateKey(appleKey)
-	require.NoError(t, err)
-
-	environment := sample.NewEnvironment()
-	environment["DATABASE_URL"] = databaseURL
-	environment["BLOB_URL"] = sample.BuildBlobURL(t.TempDir())
-	environment["APPLE_PRIVATE_KEY"] = string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: encodedKey}))
-	environment["HTTP_ADDRESS"] = "127.0.0.1:0"
-	environment["METRICS_ADDRESS"] = "127.0.0.1:0"
-	environment["HTTPS_PROXY"] = proxy.URL
-	return environment
-}
-
-func (d deployment) newCommand(t *testing.T, args ...string) *exec.Cmd {
-	command := exec.CommandContext(t.Context(), binaryPath, args...)
-	command.Env = []string{}
-	for name, value := range d {
-		command.Env = append(command.Env, name+"="+value)
-	}
-	return command
+	created.Environment["HTTPS_PROXY"] = proxy.URL
+	return deployment{created}
 }
 
 func (d deployment) requireSuccess(t *testing.T, args ...string) {
 	t.Helper()
-	output, err := d.newCommand(t, args...).CombinedOutput()
+	output, err := d.NewCommand(t.Context(), args...).CombinedOutput()
 	require.NoError(t, err, "%s", output)
 }
 
 // requireFailure returns the command's output.
 func (d deployment) requireFailure(t *testing.T, args ...string) string {
 	t.Helper()
-	output, err := d.newCommand(t, args...).CombinedOutput()
+	output, err := d.NewCommand(t.Context(), args...).CombinedOutput()
 	require.Error(t, err, "%s", output)
 	return string(output)
 }
 
-// process is a running `tammeni serve`, which is killed when the test ends.
-type process struct {
-	command    *exec.Cmd
-	url        string
-	metricsURL string
-}
-
-func (d deployment) startServer(t *testing.T) process {
+// startServer runs `tammeni serve` until the test ends. A failed test prints its warnings and errors.
+func (d deployment) startServer(t *testing.T) *serverprocess.Process {
 	t.Helper()
-	command := d.newCommand(t, "serve")
-	var errorOutput bytes.Buffer
-	command.Stderr = &errorOutput
-	logs, err := command.StdoutPipe()
+	process, err := d.StartServer(t.Context())
 	require.NoError(t, err)
-	require.NoError(t, command.Start())
-	t.Cleanup(func() { _ = command.Wait() })
-
-	for scanner := bufio.NewScanner(logs); scanner.Scan(); {
-		var line struct {
-			Message        string `json:"msg"`
-			Address        string `json:"address"`
-			MetricsAddress string `json:"metrics_address"`
+	t.Cleanup(func() {
+		process.Kill()
+		for line := range bytes.Lines(process.ReadLogs()) {
+			if t.Failed() && !bytes.Contains(line, []byte(`"level":"INFO"`)) {
+				_, _ = t.Output().Write(line)
+			}
 		}
-		require.NoError(t, json.Unmarshal(scanner.Bytes(), &line))
-		if line.Message == "listening" {
-			go func() { _, _ = io.Copy(io.Discard, logs) }()
-			return process{command: command, url: "http://" + line.Address, metricsURL: "http://" + line.MetricsAddress}
-		}
-	}
-	err = command.Wait()
-	require.FailNow(t, "the server exited", "%v: %s", err, errorOutput.String())
-	return process{}
+	})
+	return process
 }

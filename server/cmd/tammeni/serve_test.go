@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tammeni.app/server/dev/serverprocess"
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/clock"
 	"tammeni.app/server/internal/config"
@@ -20,7 +21,7 @@ import (
 )
 
 // startBesideTestServer runs the binary on the database of an in-process server, which provides the fixtures.
-func startBesideTestServer(t *testing.T) (*servertest.Server, process) {
+func startBesideTestServer(t *testing.T) (*servertest.Server, *serverprocess.Process) {
 	t.Helper()
 	s := servertest.New(t)
 	s.Clock.Set(time.Now())
@@ -37,7 +38,7 @@ func TestBinaryMigratesAnEmptyDatabaseAndServesABooking(t *testing.T) {
 	doctor, patient := s.NewBookableDoctor(), s.NewPatient()
 	year, month, day := s.Clock.Now().Date()
 
-	appointment := patient.WithURL(production.startServer(t).url).Book(doctor, time.Date(year, month, day+3, 10, 0, 0, 0, clock.Cairo))
+	appointment := patient.WithURL(production.startServer(t).URL).Book(doctor, time.Date(year, month, day+3, 10, 0, 0, 0, clock.Cairo))
 
 	assert.Equal(t, api.AppointmentStatusPendingPayment, appointment.Status)
 }
@@ -51,7 +52,7 @@ func TestServeRefusesAnUnmigratedDatabase(t *testing.T) {
 func TestServeNamesAMissingVariable(t *testing.T) {
 	t.Parallel()
 	production := newDeployment(t, databasetest.ReserveURL(t))
-	delete(production, "MASTER_KEY")
+	delete(production.Environment, "MASTER_KEY")
 
 	assert.Contains(t, production.requireFailure(t, "serve"), "MASTER_KEY")
 }
@@ -59,7 +60,7 @@ func TestServeNamesAMissingVariable(t *testing.T) {
 func TestBinaryHasNoDevRoute(t *testing.T) {
 	t.Parallel()
 	s, running := startBesideTestServer(t)
-	client := s.NewStaff().WithURL(running.url)
+	client := s.NewStaff().WithURL(running.URL)
 
 	client.Post("/dev/identity-tokens", map[string]any{"subject": "staff-1"}).RequireStatus(http.StatusNotFound)
 	client.Put("/dev/clock", map[string]any{"now": servertest.InitialTime}).RequireStatus(http.StatusNotFound)
@@ -82,7 +83,7 @@ func TestSignInAnswers503WhileGoogleIsUnreachable(t *testing.T) {
 	t.Parallel()
 	s, running := startBesideTestServer(t)
 
-	s.Anonymous().WithURL(running.url).Post("/auth/google", api.GoogleSignInRequest{IDToken: s.Identity.IssueGoogleToken("subject")}).
+	s.Anonymous().WithURL(running.URL).Post("/auth/google", api.GoogleSignInRequest{IDToken: s.Identity.IssueGoogleToken("subject")}).
 		RequireError(http.StatusServiceUnavailable, api.ErrorCodeIdentityProviderUnavailable)
 }
 
@@ -90,7 +91,7 @@ func TestMetricsAreServedOnTheirOwnListener(t *testing.T) {
 	t.Parallel()
 	_, running := startBesideTestServer(t)
 
-	response, err := http.Get(running.metricsURL + "/metrics")
+	response, err := http.Get(running.MetricsURL + "/metrics")
 
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
@@ -100,10 +101,10 @@ func TestMetricsAreServedOnTheirOwnListener(t *testing.T) {
 func TestSIGTERMReleasesSocketsAndExitsCleanly(t *testing.T) {
 	t.Parallel()
 	s, running := startBesideTestServer(t)
-	socket := s.NewPatient().WithURL(running.url).ConnectSocket()
+	socket := s.NewPatient().WithURL(running.URL).ConnectSocket()
 
-	require.NoError(t, running.command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, running.Signal(syscall.SIGTERM))
 
 	assert.False(t, socket.WaitForDisconnect(), "the client must reconnect")
-	assert.NoError(t, running.command.Wait())
+	assert.NoError(t, running.Wait())
 }

@@ -15,7 +15,8 @@ import (
 )
 
 const (
-	maxConcurrentJobs = 8
+	// River fetches at most this many jobs every 100 ms, so it also bounds the rate of pushes.
+	maxConcurrentJobs = 100
 	jobTimeout        = time.Minute
 	// jobRescueDelay is when the job of a killed node is retried. River's default is an hour.
 	jobRescueDelay = 2 * jobTimeout

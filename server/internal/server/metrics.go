@@ -2,6 +2,7 @@ package server
 
 import (
 	"net/http"
+	"net/http/pprof"
 	"strconv"
 	"time"
 
@@ -45,9 +46,11 @@ func (m *metrics) observeRequest(operationID string, status int, duration time.D
 	m.requestDuration.WithLabelValues(operationID, strconv.Itoa(status)).Observe(duration.Seconds())
 }
 
-// NewMetricsHandler returns the handler of GET /metrics, for a private listener.
+// NewMetricsHandler returns the handler of GET /metrics and of Go's profiles, for a private listener.
 func (s *Server) NewMetricsHandler() http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("GET /metrics", promhttp.HandlerFor(s.metrics.registry, promhttp.HandlerOpts{}))
+	mux.HandleFunc("GET /debug/pprof/", pprof.Index)
+	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 	return mux
 }

@@ -106,26 +106,30 @@ func (c *Client) Delete(path string) *Response {
 // A failure to send marks the test as failed and returns status 0.
 func (c *Client) Send(method, path string, body any) *Response {
 	c.t.Helper()
-	response := &Response{t: c.t, description: method + " " + path}
-	assert.NoError(c.t, c.exchange(method, path, body, response), response.description)
+	response, err := c.TrySend(method, path, body)
+	assert.NoError(c.t, err, response.description)
 	return response
 }
 
-func (c *Client) exchange(method, path string, body any, result *Response) error {
+// TrySend is Send for a server that may be down: it returns a failure to send as an error.
+func (c *Client) TrySend(method, path string, body any) (*Response, error) {
+	c.t.Helper()
+	result := &Response{t: c.t, description: method + " " + path}
 	request, err := c.buildRequest(method, path, body)
 	if err != nil {
-		return err
+		return result, err
 	}
 	response, err := c.server.httpServer.Client().Do(request)
 	if err != nil {
-		return err
+		return result, err
 	}
 	defer response.Body.Close()
 	result.Status, result.Header = response.StatusCode, response.Header
 	if result.Body, err = io.ReadAll(response.Body); err != nil {
-		return err
+		return result, err
 	}
-	return validateResponse(request, result)
+	assert.NoError(c.t, validateResponse(request, result), result.description)
+	return result, nil
 }
 
 func (c *Client) buildRequest(method, path string, body any) (*http.Request, error) {
