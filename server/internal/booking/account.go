@@ -18,6 +18,24 @@ func CountUpcomingAppointments(tx *database.Tx, userID uuid.UUID) (int, error) {
 	return countAppointments(tx, userActiveCondition, userID, userID)
 }
 
+// CountUpcomingAppointmentsByDoctor is CountUpcomingAppointments for several doctors, by id.
+func CountUpcomingAppointmentsByDoctor(tx *database.Tx, doctorIDs []uuid.UUID) (map[uuid.UUID]int, error) {
+	var rows []struct {
+		DoctorID         uuid.UUID
+		AppointmentCount int
+	}
+	err := tx.Table("appointments").Select("doctor_id, count(*) AS appointment_count").
+		Where("doctor_id IN ? AND "+activeCondition, doctorIDs).Group("doctor_id").Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("count upcoming appointments of %d doctors: %w", len(doctorIDs), err)
+	}
+	counts := make(map[uuid.UUID]int, len(rows))
+	for _, row := range rows {
+		counts[row.DoctorID] = row.AppointmentCount
+	}
+	return counts, nil
+}
+
 // HasUpcomingAppointments reports whether a patient or doctor has an upcoming or running appointment.
 func HasUpcomingAppointments(tx *database.Tx, userID uuid.UUID) (bool, error) {
 	appointmentCount, err := CountUpcomingAppointments(tx, userID)

@@ -88,10 +88,13 @@ func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, cursor *str
 // with booking_required if the two have neither a thread nor a booked appointment.
 func (s *Service) OpenThread(ctx context.Context, userID, participantID uuid.UUID, limit int) (api.MessageList, error) {
 	tx := s.db.Autocommit(ctx)
-	if err := createMissingThreads(tx, userID); err != nil {
-		return api.MessageList{}, err
-	}
 	thread, err := getThreadByParticipant(tx, userID, participantID)
+	if apperror.HasCode(err, api.ErrorCodeNotFound) {
+		if err := createMissingThreads(tx, userID); err != nil {
+			return api.MessageList{}, err
+		}
+		thread, err = getThreadByParticipant(tx, userID, participantID)
+	}
 	if apperror.HasCode(err, api.ErrorCodeNotFound) {
 		return api.MessageList{}, apperror.New(api.ErrorCodeBookingRequired, "no booked appointment with participant_id %s", participantID)
 	}

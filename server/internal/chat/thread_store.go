@@ -12,12 +12,15 @@ import (
 	"tammeni.app/server/internal/database"
 )
 
+// readSequenceNumberSQL is the read position of the user @viewer in the current threads row.
+const readSequenceNumberSQL = `CASE WHEN threads.patient_id = @viewer
+	THEN threads.patient_read_sequence_number ELSE threads.doctor_read_sequence_number END`
+
 // unreadCountSQL counts the messages of the current threads row that the user @viewer has not read.
 const unreadCountSQL = `(
 	SELECT count(*) FROM messages
 	WHERE messages.thread_id = threads.id AND messages.sender_id <> @viewer
-		AND messages.sequence_number > CASE WHEN threads.patient_id = @viewer
-			THEN threads.patient_read_sequence_number ELSE threads.doctor_read_sequence_number END)`
+		AND messages.sequence_number > ` + readSequenceNumberSQL + `)`
 
 // pair is the two participants of a thread.
 type pair struct {
@@ -67,10 +70,13 @@ func createMissingThreads(tx *database.Tx, userID uuid.UUID) error {
 		SELECT pair.patient_id, pair.doctor_id, (
 			SELECT max(created_at) FROM appointments
 			WHERE patient_id = pair.patient_id AND doctor_id = pair.doctor_id)
-		FROM booked_pairs AS pair
+		FROM (
+			SELECT patient_id, doctor_id FROM booked_pairs WHERE patient_id = @user
+			UNION ALL
+			SELECT patient_id, doctor_id FROM booked_pairs WHERE doctor_id = @user) AS pair
 		JOIN users AS patient ON patient.id = pair.patient_id AND patient.deleted_at IS NULL
 		JOIN users AS doctor ON doctor.id = pair.doctor_id AND doctor.deleted_at IS NULL
-		WHERE (pair.patient_id = @user OR pair.doctor_id = @user) AND NOT EXISTS (
+		WHERE NOT EXISTS (
 			SELECT FROM threads WHERE patient_id = pair.patient_id AND doctor_id = pair.doctor_id)
 		ORDER BY pair.patient_id, pair.doctor_id
 		FOR SHARE OF patient, doctor
@@ -151,7 +157,7 @@ func listThreads(tx *database.Tx, viewerID uuid.UUID, after *threadCursor, limit
 func countUnreadMessages(tx *database.Tx, viewerID uuid.UUID) (int, error) {
 	var unreadCount int
 	err := keepListedThreads(selectThreads(tx, viewerID), viewerID).
-		Where("threads.last_sequence_number > 0").
+		Where("threads.last_sequence_number > "+readSequenceNumberSQL, map[string]any{"viewer": viewerID}).
 		Select("coalesce(sum("+unreadCountSQL+"), 0)::bigint", map[string]any{"viewer": viewerID}).
 		Scan(&unreadCount).Error
 	if err != nil {

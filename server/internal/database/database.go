@@ -11,7 +11,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -52,7 +51,7 @@ func Open(ctx context.Context, options Options) (*DB, error) {
 	}
 
 	db := &DB{
-		pool:             stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanInstantsInCairo)),
+		pool:             stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs)),
 		connectionConfig: connectionConfig,
 		clock:            options.Clock,
 		logger:           options.Logger,
@@ -85,15 +84,6 @@ func (db *DB) initialize(ctx context.Context) error {
 	}
 	db.jobs, err = newJobQueue(db)
 	return err
-}
-
-func scanInstantsInCairo(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: clock.Cairo},
-	})
-	return nil
 }
 
 // Now returns the time of the server's clock.

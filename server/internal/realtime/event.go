@@ -1,7 +1,9 @@
 package realtime
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"fmt"
 	"maps"
 	"net/http"
@@ -32,11 +34,28 @@ func Handle[Payload, Result any](
 			return nil, err
 		}
 		var payload Payload
-		if err := runtime.BindJSONValue(value, &payload); err != nil {
+		if err := bindPayload(value, &payload); err != nil {
 			return nil, apperror.New(api.ErrorCodeInvalidRequest, "the payload does not match the schema %s", schemaName)
 		}
 		return handle(ctx, client, payload)
 	}
+}
+
+// bindPayload copies value to the struct at target. Unlike json.Unmarshal, the binder matches names
+// exactly, as validation does. It refuses a float64 from 1e6 up as an integer, so the value is
+// decoded again with json.Number.
+func bindPayload(value, target any) error {
+	encoded, err := json.Marshal(value)
+	if err != nil {
+		return err
+	}
+	decoder := json.NewDecoder(bytes.NewReader(encoded))
+	decoder.UseNumber()
+	var valueWithNumbers any
+	if err := decoder.Decode(&valueWithNumbers); err != nil {
+		return err
+	}
+	return runtime.BindJSONValue(valueWithNumbers, target)
 }
 
 // ListEvents returns the names of the events that clients can send, sorted.

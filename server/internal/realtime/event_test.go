@@ -56,6 +56,20 @@ func TestSocketFromAnyOriginIsAccepted(t *testing.T) {
 	assert.Nil(t, refusal)
 }
 
+func TestPayloadCanHoldALargeInteger(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	realtime.Handle(s.Services.Hub, sampleEvent, "MessageReadRequest",
+		func(_ context.Context, _ realtime.Client, payload api.MessageReadRequest) (api.MessageReadRequest, error) {
+			return payload, nil
+		})
+	expected := api.MessageReadRequest{SequenceNumber: 1_000_000}
+
+	acknowledgement := s.NewUser(auth.RoleNone).ConnectSocket().Emit(sampleEvent, expected)
+
+	assert.Equal(t, expected, servertest.DecodeAcknowledgement[api.MessageReadRequest](acknowledgement))
+}
+
 func TestAcknowledgementIsTheHandlersResult(t *testing.T) {
 	t.Parallel()
 

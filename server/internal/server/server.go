@@ -88,9 +88,9 @@ func (s *Server) start(ctx context.Context, options Options) error {
 		return err
 	}
 
-	handlers := services.wire(options, s.bucket, s.limiters.events)
+	services.createFeatures(options, s.bucket, s.limiters.events)
 	s.metrics = newMetrics(services)
-	if s.Handler, err = s.newRouter(handlers); err != nil {
+	if s.Handler, err = s.newRouter(newHandlers(services)); err != nil {
 		return err
 	}
 	if err := services.Hub.Start(ctx); err != nil {

@@ -1,0 +1,40 @@
+package database
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+
+	"tammeni.app/server/internal/clock"
+)
+
+// registerCodecs makes the connection scan instants in Cairo time, and encode identifiers directly.
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: clock.Cairo}})
+	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	return nil
+}
+
+// uuidCodec adds uuid.UUID to pgx's codec, which would otherwise format each value as text and parse it again.
+type uuidCodec struct {
+	pgtype.UUIDCodec
+}
+
+// PlanEncode implements pgtype.Codec.
+func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return uuidEncodePlan{}
+	}
+	return c.UUIDCodec.PlanEncode(types, oid, format, value)
+}
+
+type uuidEncodePlan struct{}
+
+// Encode implements pgtype.EncodePlan. pgx passes it only the type that it was planned for.
+func (uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
+	id, _ := value.(uuid.UUID)
+	return append(buffer, id[:]...), nil
+}
