@@ -44,8 +44,7 @@ func HasUpcomingAppointments(tx *database.Tx, userID uuid.UUID) (bool, error) {
 
 // SumPrepaidEGP returns the confirmed money that deleting the patient's account would flag for a refund.
 func SumPrepaidEGP(tx *database.Tx, patientID uuid.UUID) (int, error) {
-	appointments, err := listAppointments(tx, `patient_id = ? AND status IN ('confirmed', 'in_progress')
-		AND NOT EXISTS (SELECT FROM refunds WHERE refunds.payment_id = appointments.payment_id)`, patientID)
+	appointments, err := listAppointments(tx, "patient_id = ? AND status IN ('confirmed', 'in_progress')", patientID)
 	total := 0
 	for _, appointment := range appointments {
 		if !appointment.haveBothJoined() {

@@ -8,10 +8,10 @@ import (
 )
 
 // CheckAcceptsProof returns stale_state unless the appointment waits for a proof,
-// or ended against the patient's will, perhaps after the money was transferred.
+// or ended when money may have been transferred: against the patient's will, or after an earlier proof.
 func (a Appointment) CheckAcceptsProof() error {
-	isCancelledByOthers := a.Status == StatusCancelled && *a.CancelledBy != api.CancelledByPatient
-	if a.Status == StatusPendingPayment || a.Status == StatusExpired || isCancelledByOthers {
+	mayBeOwedRefund := a.Status == StatusCancelled && (*a.CancelledBy != api.CancelledByPatient || a.PaymentID != nil)
+	if a.Status == StatusPendingPayment || a.Status == StatusExpired || mayBeOwedRefund {
 		return nil
 	}
 	return a.newStaleStateError("submit a proof for")

@@ -3,6 +3,7 @@ package booking
 import (
 	"math/rand/v2"
 	"strings"
+	"unicode"
 
 	"tammeni.app/server/internal/normalize"
 )
@@ -25,8 +26,8 @@ func generateReference() string {
 
 // normalizeReference accepts a reference in any case, with or without its prefix and separators.
 func normalizeReference(text string) string {
-	code := strings.ToUpper(normalize.Digits(normalize.Line(text)))
-	code = strings.NewReplacer(" ", "", "-", "").Replace(code)
+	isSeparator := func(character rune) bool { return !unicode.IsLetter(character) && !unicode.IsDigit(character) }
+	code := strings.ToUpper(strings.Join(strings.FieldsFunc(normalize.Digits(text), isSeparator), ""))
 	if len(code) > referenceLength {
 		code = strings.TrimPrefix(code, strings.TrimSuffix(referencePrefix, "-"))
 	}

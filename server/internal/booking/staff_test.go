@@ -49,7 +49,7 @@ func TestStaffFindAnAppointmentByItsReferenceAsTyped(t *testing.T) {
 	appointment := decodeAppointment(f.cancel(f.book()))
 	require.NoError(t, f.Autocommit().Exec("UPDATE appointments SET reference = 'TM-TM4Q9X'").Error)
 
-	for _, typed := range []string{"TM-TM4Q9X", " tm tm4q9x ", "TM4Q9X", "\u200eTMTM٤Q٩X"} {
+	for _, typed := range []string{"TM-TM4Q9X", " tm tm4q9x ", "TM4Q9X", "#TM\u2011TM4Q9X.", "\u200eTMTM٤Q٩X"} {
 		ids, _ := getStaffPage(staff, "reference="+url.QueryEscape(typed))
 
 		assert.Equal(t, []uuid.UUID{appointment.ID}, ids, typed)

@@ -34,6 +34,15 @@ func TestDeletionPreviewSumsTheMoneyThatMayBeDue(t *testing.T) {
 	assert.Equal(t, 3*servertest.DoctorFeeEGP, preview.RefundEgp)
 }
 
+func TestDeletionPreviewAddsTheFeeToTheRefundOfAnOverpayment(t *testing.T) {
+	f := newFixture(t)
+	f.refundOverpayment(50)
+
+	preview := servertest.Decode[api.DeletionPreview](f.patient.Get("/me/deletion-preview"))
+
+	assert.Equal(t, servertest.DoctorFeeEGP+50, preview.RefundEgp)
+}
+
 func TestDeletionFlagsARefundToTheSavedDestination(t *testing.T) {
 	f := newFixture(t)
 	f.confirm(f.submit())

@@ -135,6 +135,17 @@ func TestProofAfterThePatientCancelledIsStale(t *testing.T) {
 	f.postProof(f.patient.NewPaymentRequest()).RequireError(http.StatusConflict, api.ErrorCodeStaleState)
 }
 
+func TestProofRejectedAfterThePatientCancelledCanBeReplaced(t *testing.T) {
+	f := newFixture(t)
+	payment := f.submit()
+	f.cancel()
+	f.reject(payment)
+
+	f.confirm(f.submit())
+
+	assert.Equal(t, servertest.DoctorFeeEGP, f.reload().Refund.AmountEgp)
+}
+
 func TestAnotherPatientCannotSubmitAProof(t *testing.T) {
 	f := newFixture(t)
 	f.patient = f.NewPatient()
