@@ -87,9 +87,12 @@ func startMixedLoad(t *testing.T, c cluster) *mixedLoad {
 // waitForProgress waits until every worker has run a whole iteration that began after this call.
 func (l *mixedLoad) waitForProgress() {
 	l.t.Helper()
-	for _, current := range l.workers {
-		expectedCount := current.iterationCount.Load() + 2
-		l.WaitUntil("the load makes progress", func() bool { return current.iterationCount.Load() >= expectedCount || l.t.Failed() })
+	expectedCounts := make([]int64, len(l.workers))
+	for index, current := range l.workers {
+		expectedCounts[index] = current.iterationCount.Load() + 2
+	}
+	for index, current := range l.workers {
+		l.WaitUntil("the load makes progress", func() bool { return current.iterationCount.Load() >= expectedCounts[index] || l.t.Failed() })
 	}
 }
 

@@ -92,13 +92,13 @@ func TestIntegrationCallSignalCrossesNodes(t *testing.T) {
 	patientSocket, patientConnectionID := v.enterCall(v.patient)
 	// The offer is larger than one NOTIFY payload.
 	offer := api.CallSignal{
-		CallChannel: v.appointment.CallChannel, ConnectionID: patientConnectionID, RecipientConnectionID: doctorConnectionID,
+		CallChannel: v.appointment.CallChannel, ConnectionID: doctorConnectionID, RecipientConnectionID: patientConnectionID,
 		Type: api.CallSignalTypeOffer, Generation: 1, OfferNumber: 1, Sdp: new(strings.Repeat("a=x\r\n", 4000)),
 	}
 
-	patientSocket.Emit("call:signal", offer).RequireSuccess()
+	doctorSocket.Emit("call:signal", offer).RequireSuccess()
 
-	assert.Equal(t, offer, servertest.WaitForEvent[api.CallSignal](doctorSocket, "call:signal"))
+	assert.Equal(t, offer, servertest.WaitForEvent[api.CallSignal](patientSocket, "call:signal"))
 }
 
 func TestIntegrationSignOutDisconnectsTheSocketOnAnotherNode(t *testing.T) {
