@@ -210,10 +210,16 @@ defineScenario('visit', async context => {
   await waitForText(page, t('appointments:stages.joinOpen.title'));
   await capture(page, 'detail-join-open');
 
-  await visit.doctor.api.post('/appointments/{id}/join', { path });
   await visit.patient.api.post('/appointments/{id}/join', { path });
   await waitForText(page, t('appointments:actions.rejoin'));
   await capture(page, 'detail-rejoin');
+
+  await visit.doctor.api.post('/appointments/{id}/join', { path });
+  await waitForText(
+    page,
+    t('appointments:stages.doctorWaiting.title', { doctor: '' }),
+  );
+  await capture(page, 'detail-doctor-waiting');
 
   await server.setClock(addMinutes(DEFAULT_START, 60));
   await reopenDetail(context, page);

@@ -115,6 +115,6 @@ export const common = {
     completed: 'تم الكشف',
     cancelled: 'ملغى',
     no_show: 'غياب',
-    expired: 'انتهت المهلة',
+    expired: 'انتهى الحجز',
   },
 } as const;

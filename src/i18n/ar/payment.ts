@@ -61,7 +61,8 @@ export const payment = {
   hours: {
     title: 'نراجع ونؤكد',
     dayRange: 'من {{first}} إلى {{last}}',
-    schedule: '{{days}}، {{opening}} – {{closing}} بتوقيت القاهرة.',
+    schedule:
+      'نراجع التحويلات {{days}}، {{opening}} – {{closing}} بتوقيت القاهرة.',
     open: 'متاحون الآن',
     closed: 'خارج ساعات العمل. نعود {{time}}.',
   },

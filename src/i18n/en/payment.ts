@@ -61,7 +61,8 @@ export const payment = {
   hours: {
     title: 'We confirm it',
     dayRange: '{{first}}–{{last}}',
-    schedule: '{{days}}, {{opening}}–{{closing}} Cairo time.',
+    schedule:
+      'We check transfers {{days}}, {{opening}}–{{closing}} Cairo time.',
     open: 'Open now',
     closed: 'Closed now. We’re back {{time}}.',
   },

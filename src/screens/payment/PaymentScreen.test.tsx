@@ -226,7 +226,7 @@ test('shows a wallet number typed in Arabic digits in its order', async () => {
   expect(screen.getByDisplayValue('010 1234 5678')).toBeOnTheScreen();
 });
 
-test('refuses a short wallet number before anything is sent', async () => {
+test('checks the wallet number while the receipt is still missing', async () => {
   await openPayment(await createHold());
   await pressControl('radio', 'Wallet');
   await userEvent.paste(screen.getByLabelText('Your wallet number'), '0101234');
