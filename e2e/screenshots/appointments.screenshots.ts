@@ -73,6 +73,9 @@ defineScenario('list', async context => {
     startsAt: '2027-03-07T17:00:00+02:00',
   });
   await createVisit(server, { patient, doctor, status: 'cancelled' });
+  await patient.api.put('/me/refund-destination', {
+    body: { method: 'wallet', address: '01012345678' },
+  });
   const karim = await createDoctor(server, {
     credentials: {
       full_name_ar: 'كريم عادل',

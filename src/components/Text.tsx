@@ -15,7 +15,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   align?: 'start' | 'center' | 'end';
   /**
-   * `content` lays out and aligns a user's text by its own first letter. `ltr` keeps the character
+   * `content` lays out and aligns a user's text by its own script. `ltr` keeps the character
    * order of a phone number, reference or drug name, and the alignment of the layout.
    */
   direction?: 'content' | 'ltr';

@@ -23,3 +23,7 @@ test.each([
 ])('abbreviates %j as %j', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
 });
+
+test('lays out an Arabic text that opens with a Latin word right to left', () => {
+  expect(getTextDirection('MRCS زميل الكلية الملكية.', 'ltr')).toBe('rtl');
+});

@@ -14,7 +14,7 @@ export function removeBidiMarks(text: string): string {
 }
 
 /** Returns the direction of the first letter of `text`, or `fallback` when it has none. */
-export function getTextDirection(text: string, fallback: Direction): Direction {
+function getFirstLetterDirection(text: string, fallback: Direction): Direction {
   const firstLetter = FIRST_LETTER.exec(text)?.[0];
   if (firstLetter === undefined) {
     return fallback;
@@ -22,9 +22,23 @@ export function getTextDirection(text: string, fallback: Direction): Direction {
   return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
 }
 
+/**
+ * Returns `rtl` if most words of `text` are Arabic, as after a leading drug name or degree, and the
+ * direction of its first letter otherwise. Text without a letter gets `fallback`.
+ */
+export function getTextDirection(text: string, fallback: Direction): Direction {
+  const words = text.split(/\s+/).filter(word => FIRST_LETTER.test(word));
+  const arabicWordCount = words.filter(
+    word => getFirstLetterDirection(word, 'ltr') === 'rtl',
+  ).length;
+  return arabicWordCount > words.length / 2
+    ? 'rtl'
+    : getFirstLetterDirection(text, fallback);
+}
+
 /** Prefixes a bidi mark if the first letter of `text` would not give its paragraph `direction`. */
 export function forceTextDirection(text: string, direction: Direction): string {
-  if (text === '' || getTextDirection(text, 'ltr') === direction) {
+  if (text === '' || getFirstLetterDirection(text, 'ltr') === direction) {
     return text;
   }
   return `${direction === 'rtl' ? '\u200F' : '\u200E'}${text}`;
@@ -41,6 +55,6 @@ export function getInitials(name: string): string {
     .split(/\s+/)
     .map(word => FIRST_LETTER.exec(word)?.[0] ?? '')
     .filter(Boolean);
-  const initialCount = getTextDirection(name, 'ltr') === 'rtl' ? 1 : 2;
+  const initialCount = getFirstLetterDirection(name, 'ltr') === 'rtl' ? 1 : 2;
   return initials.slice(0, initialCount).join('').toUpperCase();
 }

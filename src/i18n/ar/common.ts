@@ -21,7 +21,7 @@ export const common = {
   stepProgress: 'الخطوة {{step, number}} من {{total, number}}: {{label}}',
   listSeparator: '، ',
   detailSeparator: '، ',
-  emergency: 'في حالات الطوارئ اتصل بـ ١٢٣.',
+  emergency: 'في الطوارئ اتصل بالإسعاف ١٢٣ فورًا.',
   offline: {
     banner: 'لا يوجد اتصال. نعرض آخر بيانات محفوظة.',
     title: 'لا يوجد اتصال بالإنترنت',
