@@ -44,7 +44,7 @@ const (
 )
 
 var getSigningKey = sync.OnceValue(func() *rsa.PrivateKey {
-	return must(rsa.GenerateKey(rand.Reader, signingKeyBits)) //nolint:gosec // See signingKeyBits.
+	return must(rsa.GenerateKey(rand.Reader, signingKeyBits))
 })
 
 // Provider serves both companies' endpoints on a loopback port.
