@@ -1,7 +1,6 @@
 package booking
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -16,10 +15,7 @@ const userActiveCondition = "(patient_id = ? OR doctor_id = ?) AND " + activeCon
 
 // CountUpcomingAppointments returns the number of upcoming and running appointments of a patient or doctor.
 func CountUpcomingAppointments(tx *database.Tx, userID uuid.UUID) (int, error) {
-	// Two counts read only an index each; one with OR would read all of the user's rows.
-	patientCount, patientErr := countAppointments(tx, "patient_id = ? AND "+activeCondition, userID)
-	doctorCount, doctorErr := countAppointments(tx, "doctor_id = ? AND "+activeCondition, userID)
-	return patientCount + doctorCount, errors.Join(patientErr, doctorErr)
+	return countAppointments(tx, userActiveCondition, userID, userID)
 }
 
 // CountUpcomingAppointmentsByDoctor is CountUpcomingAppointments for several doctors, by id.

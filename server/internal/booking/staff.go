@@ -45,7 +45,9 @@ func (s *Service) ListForStaff(ctx context.Context, params api.ListStaffAppointm
 		args = append(args, !after.IsDoctorAbsent, after.StartsAt, after.ID)
 	}
 	limit := database.GetPageSize(params.Limit)
-	described, err := s.describeForStaffWhere(tx, clauses+" ORDER BY "+staffOrder+" LIMIT ?", append(args, limit+1)...)
+	// With the limit as a parameter, PostgreSQL would plan the query again for each request.
+	clauses += fmt.Sprintf(" ORDER BY %s LIMIT %d", staffOrder, limit+1)
+	described, err := s.describeForStaffWhere(tx, clauses, args...)
 	if err != nil {
 		return api.StaffAppointmentList{}, err
 	}

@@ -84,6 +84,8 @@ CREATE TABLE appointments (
 -- booked_pairs and the doctor's counts read the index alone.
 CREATE INDEX appointments_patient_id_idx ON appointments (patient_id, starts_at) INCLUDE (doctor_id, status, ends_at);
 CREATE INDEX appointments_doctor_id_idx ON appointments (doctor_id, starts_at) INCLUDE (patient_id, status, ends_at, id);
+CREATE INDEX appointments_doctor_active_idx ON appointments (doctor_id, starts_at)
+    WHERE status IN ('pending_payment', 'payment_submitted', 'confirmed', 'in_progress');
 CREATE INDEX appointments_hold_idx ON appointments (hold_expires_at) WHERE status = 'pending_payment';
 -- In the order of the staff's list: absent doctors first, then by start.
 CREATE INDEX appointments_active_idx ON appointments ((NOT is_doctor_absent), starts_at, id)
