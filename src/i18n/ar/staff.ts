@@ -1,5 +1,5 @@
 export const staff = {
-  offline: 'لا يوجد اتصال. اتخاذ القرار يحتاج إلى الإنترنت.',
+  offline: 'لا يوجد اتصال. يمكنك إكمال المراجعة عندما يعود الإنترنت.',
   reject: 'رفض',
   nextItem: 'التالي في القائمة',
   backToQueues: 'ارجع إلى القوائم',
@@ -7,7 +7,7 @@ export const staff = {
     title: 'فريق التشغيل',
     settings: 'الإعدادات',
     queueLabel: '{{title}}، في الانتظار {{itemCount, number}}',
-    nothingWaiting: 'لا شيء في الانتظار',
+    nothingWaiting: 'لا يوجد جديد',
     soonestPayment: 'إيصال أقرب كشف',
   },
   lookup: {
@@ -20,7 +20,7 @@ export const staff = {
       title: 'المدفوعات',
       description: 'إيصالات للمراجعة',
       order: 'الكشف الأقرب أولًا',
-      emptyTitle: 'لا إيصالات في الانتظار',
+      emptyTitle: 'لا توجد إيصالات للمراجعة',
       emptyMessage: 'يظهر الإيصال هنا فور أن يرسله المريض.',
     },
     verification: {
@@ -32,41 +32,36 @@ export const staff = {
       title: 'رد المبالغ',
       description: 'مبالغ مستحقة للمرضى',
       order: 'الأقدم أولًا',
-      emptyTitle: 'لا مبالغ مستحقة',
+      emptyTitle: 'لا توجد مبالغ مستحقة',
       emptyMessage: 'لرد مبلغ، ابحث عن الموعد برقمه المرجعي.',
     },
     reassignment: {
       title: 'تغيير الطبيب',
-      description: 'مواعيد تحتاج بديلًا',
+      description: 'كشوف تحتاج طبيبًا بديلًا',
       order: 'اعتذارات الأطباء أولًا، ثم الأقرب',
-      emptyTitle: 'لا مواعيد قادمة',
+      emptyTitle: 'لا توجد مواعيد قادمة',
       emptyMessage: 'إذا اعتذر طبيب عن موعد ستجده في أول هذه القائمة.',
     },
   },
   fields: {
     amount: 'المبلغ',
     amountDue: 'المبلغ المستحق',
-    arabicName: 'الاسم بالعربية',
     doctor: 'الطبيب',
     doctor_female: 'الطبيبة',
-    englishName: 'الاسم بالإنجليزية',
-    experience: 'الخبرة',
     fee: 'سعر الكشف',
-    languages: 'اللغات',
     method: 'طريقة التحويل',
-    opened: 'فُتح الطلب',
+    opened: 'تاريخ الطلب',
     patient: 'المريض',
     phone: 'هاتف المريض',
     reference: 'الرقم المرجعي',
-    sender: 'من',
+    sender: 'حُوّل من',
     sent: 'أُرسل',
-    sex: 'النوع',
     syndicateNumber: 'رقم القيد بالنقابة',
     visit: 'الموعد',
   },
   reason: {
     label: 'السبب',
-    hint: 'يصل السبب كما هو مكتوب.',
+    hint: 'يظهر لصاحب الطلب كما تكتبه.',
     presetsLabel: 'أسباب جاهزة',
     presets: {
       unreadableReceipt: {
@@ -98,8 +93,8 @@ export const staff = {
         text: 'لم نجد رقم القيد في سجل النقابة',
       },
       expiredLicense: {
-        label: 'ترخيص منتهٍ',
-        text: 'الترخيص منتهٍ، نرجو إرسال ترخيص سارٍ',
+        label: 'انتهى الترخيص',
+        text: 'انتهت صلاحية الترخيص، نرجو إرسال صورته بعد التجديد',
       },
       suspendedLicense: {
         label: 'قيد موقوف',
@@ -114,7 +109,7 @@ export const staff = {
     attempt: 'المحاولة {{attemptNumber, number}}',
     visitStartsIn: 'يبدأ الكشف بعد {{duration}}',
     visitStarted: 'حان موعد الكشف',
-    visitEnded: 'الحجز لم يعد قائمًا',
+    visitEnded: 'الحجز انتهى أو أُلغي',
     refundNotice: 'تأكيد التحويل يفتح طلبًا لرد المبلغ، ولا يعيد الحجز.',
     visit: {
       confirm: 'تأكيد الدفع',
@@ -126,12 +121,12 @@ export const staff = {
       confirmed: 'تم تأكيد الدفع وفتح طلب الرد',
       rejectMessage: 'سيرى المريض السبب، ولن يُفتح طلب لرد المبلغ.',
     },
-    rejectTitle: 'ترفض هذا الإيصال؟',
+    rejectTitle: 'رفض هذا الإيصال؟',
     rejectConfirm: 'ارفض الإيصال',
     rejected: 'تم رفض الإيصال',
     reviewed: {
-      confirmed: 'هذه الدفعة مؤكدة.',
-      rejected: 'هذا الإيصال مرفوض.',
+      confirmed: 'تم تأكيد هذا التحويل.',
+      rejected: 'تم رفض هذا الإيصال.',
     },
     status: {
       submitted: 'للمراجعة',
@@ -141,9 +136,8 @@ export const staff = {
   },
   doctor: {
     title: 'أوراق التوثيق',
-    search: 'ابحث بالاسم',
+    search: 'الاسم أو رقم القيد',
     syndicateCaption: 'قيد النقابة {{number}}',
-    license: 'صورة الترخيص',
     compare: 'قارن البيانات بالترخيص',
     publicProfile: 'ما يراه المرضى',
     lists: {
@@ -152,27 +146,27 @@ export const staff = {
       rejected: 'المرفوضون',
     },
     status: {
-      submitted: 'وصل {{timeAgo}}',
+      submitted: 'وصل الطلب {{timeAgo}}',
       verified: 'حساب موثّق',
       rejected: 'طلب مرفوض',
       revoked: 'سُحب التوثيق',
     },
     empty: {
       pending_review: {
-        title: 'لا طلبات في الانتظار',
+        title: 'لا توجد طلبات جديدة',
         message: 'يظهر الطبيب هنا بعد أن يرسل أوراقه.',
       },
       verified: {
-        title: 'لا أطباء موثّقين بعد',
+        title: 'لم نوثّق أي طبيب بعد',
         message: 'ستجد هنا الأطباء الذين توثّقهم.',
       },
       rejected: {
-        title: 'لا طلبات مرفوضة',
+        title: 'لا توجد طلبات مرفوضة',
         message: 'يبقى هنا من رُفض طلبه أو سُحب توثيقه حتى يرسل أوراقه من جديد.',
       },
       search: {
-        title: 'لم نجد طبيبًا بهذا الاسم',
-        message: 'راجع الاسم، أو ابحث في قائمة أخرى.',
+        title: 'لم نجد هذا الطبيب',
+        message: 'راجع الاسم أو رقم القيد، أو ابحث في قائمة أخرى.',
       },
     },
     duplicate: {
@@ -191,7 +185,7 @@ export const staff = {
       saved: 'تم توثيق الحساب',
     },
     reject: {
-      title: 'ترفض هذا الطلب؟',
+      title: 'رفض هذا الطلب؟',
       message: 'سيرى الطبيب السبب، ويمكنه إرسال الطلب من جديد.',
       message_female: 'سترى الطبيبة السبب، ويمكنها إرسال الطلب من جديد.',
       confirm: 'ارفض الطلب',
@@ -199,7 +193,7 @@ export const staff = {
     },
     revoke: {
       action: 'سحب التوثيق',
-      title: 'تسحب توثيق هذا الحساب؟',
+      title: 'سحب توثيق هذا الحساب؟',
       message:
         'سيختفي الحساب عن المرضى، وتتوقف مكالماته ورسائله واطّلاعه على السجلات.',
       consequences:
@@ -211,16 +205,19 @@ export const staff = {
   refund: {
     title: 'رد مبلغ',
     transfer: 'التحويل إلى المريض',
-    originalPayment: 'الدفعة الأصلية',
-    visitNotHeld: 'دُفع سعر الكشف ولم يتم الكشف.',
+    originalPayment: 'تحويل المريض الأصلي',
+    visitNotHeld: 'دفع المريض ولم يتم الكشف.',
     ready: 'جاهز للتحويل',
     noDestination: 'لم يُحدَّد الحساب بعد',
     noDestinationMessage:
       'لم يخبرنا المريض أين نحوّل المبلغ. ستجد رقم هاتفه في صفحة الموعد.',
+    deferred: 'لا تحوّل المبلغ الآن',
+    deferredMessage:
+      'الكشف ما زال محجوزًا، وإلغاؤه يزيد هذا المبلغ. سيظهر في قائمة رد المبالغ عندما ينتهي الموعد.',
     waitingForDestination: 'في انتظار المريض',
-    markSent: 'سجّل التحويل',
+    markSent: 'تسجيل التحويل',
     confirmTitle: 'هل حوّلت {{amount}}؟',
-    confirmMessage: 'سنخبر المريض أن المبلغ تم تحويله. لا يمكن التراجع عن ذلك.',
+    confirmMessage: 'سنبلغ المريض بتحويل المبلغ، ولا يمكن التراجع بعدها.',
     confirm: 'نعم، حوّلته',
     marked: 'تم تسجيل التحويل',
     sentAt: 'تم التحويل {{time}}',
@@ -228,31 +225,35 @@ export const staff = {
   },
   openRefund: {
     title: 'افتح طلب رد مبلغ',
-    message: 'تُرد الدفعة مرة واحدة فقط، ويبقى الموعد كما هو.',
+    message: 'يُفتح طلب رد واحد فقط لكل تحويل، ويبقى الموعد كما هو.',
+    overpaymentMessage:
+      'الكشف ما زال محجوزًا، فاكتب فقط ما زاد عن سعره. يُرد بعد الكشف، أو مع سعر الكشف إذا أُلغي.',
     amount: 'المبلغ بالجنيه',
-    amountHint: 'سعر الكشف كان {{fee}}',
-    reasonPlaceholder: 'مثلًا: المكالمة لم تعمل',
+    amountHint: 'سعر الكشف {{fee}}',
+    reasonPlaceholder: 'مثلًا: تعذّر إجراء المكالمة',
     confirm: 'افتح الطلب',
-    opened: 'أُضيف الطلب إلى قائمة رد المبالغ',
+    opened: 'تم فتح طلب رد المبلغ',
   },
   appointment: {
     title: 'تفاصيل الموعد',
     open: 'افتح الموعد',
     openDescription: 'الهاتف والإيصالات ورد المبالغ',
+    call: 'اتصل بالمريض',
+    callFailed: 'هذا الجهاز لا يُجري مكالمات. انسخ الرقم واتصل من هاتف آخر.',
     payments: 'الإيصالات ورد المبالغ',
     noPayments: 'لم يرسل المريض إيصالًا.',
   },
   reassignment: {
-    doctorAbsent: 'الطبيب لن يحضر',
-    doctorAbsent_female: 'الطبيبة لن تحضر',
+    doctorAbsent: 'اعتذر الطبيب',
+    doctorAbsent_female: 'اعتذرت الطبيبة',
     doctorAbsentMessage:
       'اقترح طبيبًا آخر. ويمكن للمريض أيضًا أن يلغي ويسترد المبلغ.',
     candidates: 'أطباء متاحون في هذا الوقت',
     noCandidates: 'لا يوجد طبيب آخر من التخصص نفسه متاح في هذا الوقت.',
     propose: 'اقترح',
     proposeLabel: 'اقترح {{doctor}}',
-    confirmTitle: 'تقترح هذا الطبيب؟',
-    confirmTitle_female: 'تقترح هذه الطبيبة؟',
+    confirmTitle: 'اقتراح هذا الطبيب على المريض؟',
+    confirmTitle_female: 'اقتراح هذه الطبيبة على المريض؟',
     confirmMessage:
       'لن يتغير الطبيب إلا بموافقة المريض. يبقى الموعد كما هو، وسعر الكشف {{fee}}',
     send: 'أرسل الاقتراح',
@@ -271,7 +272,7 @@ export const staff = {
     },
     closed: {
       title: 'انتهى الاقتراح',
-      message: 'انتهى اقتراح {{doctor}} دون رد.',
+      message: 'اقترحنا {{doctor}} ولم يرد المريض.',
     },
   },
 } as const;

@@ -5,6 +5,7 @@ export const doctorProfile = {
   doctorAccount: 'Doctor’s account',
   offline: 'You’re offline. You can save once you reconnect.',
   uploading: 'Uploading the image',
+  invalidFields: 'Check the fields marked in red.',
   actions: {
     start: 'Add your credentials',
     resume: 'Finish your credentials',
@@ -45,10 +46,11 @@ export const doctorProfile = {
     },
   },
   completion: {
-    progress: '{{doneCount, number}} of {{total, number}} done',
+    remaining_one: '{{count, number}} step left',
+    remaining_other: '{{count, number}} steps left',
     done: 'Done',
     notDone: 'Not done yet',
-    needsHours: 'One step left: patients can book once you set your hours.',
+    needsHours: 'Patients can book once you set your hours.',
     bookable: 'Your profile is live. Patients can book you.',
     tasks: {
       credentials: 'Send your credentials',
@@ -87,12 +89,14 @@ export const doctorProfile = {
   stepper: {
     editStep: 'Edit: {{step}}',
     finishLater: 'Finish later',
+    returnToReview: 'Return to the review',
     submit: 'Send for review',
     resubmit: 'Resubmit',
     draft: {
       unchanged: 'Saved as you go',
       saving: 'Saving your draft',
       saved: 'Draft saved',
+      invalid: 'Fix the field in red to save your draft',
       failed: 'Your draft isn’t saved yet',
     },
   },
@@ -127,13 +131,13 @@ export const doctorProfile = {
     reviewedSection: 'Name and license',
     reviewNotice: 'Changing these sends your profile back for review.',
     locked: 'These can change only while you have no upcoming appointments.',
-    invalid: 'Check the fields marked in red.',
     saved: 'Profile saved',
     warning: {
       title: 'Go back to review?',
       message:
         'You changed your name, specialty, syndicate number or license. Patients can’t find or book you until we verify you again.',
       confirm: 'Save and send for review',
+      cancel: 'Keep editing',
     },
   },
   preview: {
@@ -171,6 +175,7 @@ export const doctorProfile = {
     invalidDays: 'Fix the hours of: {{days}}',
     slotCount_one: '{{count, number}} free time in the next two weeks',
     slotCount_other: '{{count, number}} free times in the next two weeks',
+    chooseDay: 'Turn on at least one day',
     save: 'Save hours',
     saved: 'Hours saved',
   },

@@ -46,12 +46,8 @@ export const staff = {
   fields: {
     amount: 'Amount',
     amountDue: 'Amount due',
-    arabicName: 'Name in Arabic',
     doctor: 'Doctor',
-    englishName: 'Name in English',
-    experience: 'Experience',
     fee: 'Fee',
-    languages: 'Languages',
     method: 'Method',
     opened: 'Opened',
     patient: 'Patient',
@@ -59,7 +55,6 @@ export const staff = {
     reference: 'Reference',
     sender: 'From',
     sent: 'Sent',
-    sex: 'Sex',
     syndicateNumber: 'Syndicate number',
     visit: 'Visit',
   },
@@ -141,9 +136,8 @@ export const staff = {
   },
   doctor: {
     title: 'Credentials',
-    search: 'Search by name',
+    search: 'Name or syndicate number',
     syndicateCaption: 'Syndicate no. {{number}}',
-    license: 'License image',
     compare: 'Compare with the license',
     publicProfile: 'What patients see',
     lists: {
@@ -152,7 +146,7 @@ export const staff = {
       rejected: 'Rejected',
     },
     status: {
-      submitted: 'Sent: {{timeAgo}}',
+      submitted: 'Applied: {{timeAgo}}',
       verified: 'Verified',
       rejected: 'Rejected',
       revoked: 'Revoked',
@@ -172,7 +166,7 @@ export const staff = {
       },
       search: {
         title: 'No doctor found',
-        message: 'Check the spelling, or look in another list.',
+        message: 'Check the name or number, or look in another list.',
       },
     },
     duplicate: {
@@ -215,6 +209,9 @@ export const staff = {
     noDestination: 'No account yet',
     noDestinationMessage:
       'The patient hasn’t said where to send the money. Their phone number is on the appointment.',
+    deferred: 'Don’t send it yet',
+    deferredMessage:
+      'The visit is still booked, and a cancellation would raise this amount. It joins the refund queue when the visit ends.',
     waitingForDestination: 'Waiting for the patient',
     markSent: 'Mark as sent',
     confirmTitle: 'Did you send {{amount}}?',
@@ -229,16 +226,20 @@ export const staff = {
     title: 'Open a refund',
     message:
       'A payment can be refunded once. The appointment itself doesn’t change.',
+    overpaymentMessage:
+      'The visit is still booked, so enter only what was sent above the fee. It’s refunded after the visit, or together with the fee if the visit is cancelled.',
     amount: 'Amount in EGP',
     amountHint: 'The fee was {{fee}}.',
     reasonPlaceholder: 'For example: the call never worked',
     confirm: 'Open refund',
-    opened: 'Refund added to the queue',
+    opened: 'Refund opened',
   },
   appointment: {
     title: 'Appointment',
     open: 'Open the appointment',
     openDescription: 'Phone number, receipts and refunds',
+    call: 'Call the patient',
+    callFailed: 'This device can’t make calls. Copy the number instead.',
     payments: 'Receipts and refunds',
     noPayments: 'The patient hasn’t sent a receipt.',
   },

@@ -54,6 +54,7 @@ export function AvailabilityEditor({
     ),
   );
   const isInvalid = invalidWeekdays.length > 0;
+  const needsFirstDay = windows.length === 0 && saved.windows.length === 0;
 
   const editHours = (changes: Partial<WeeklyHours>): void => {
     if (!change.isPending) {
@@ -80,7 +81,7 @@ export function AvailabilityEditor({
           ) : (
             <ErrorNotice error={change.error} />
           )}
-          {previewQuery.data && (
+          {previewQuery.data && !needsFirstDay && (
             <Text variant="caption" color="textMuted" align="center">
               {t('availability.slotCount', {
                 count: previewQuery.data.slots.length,
@@ -88,9 +89,13 @@ export function AvailabilityEditor({
             </Text>
           )}
           <Button
-            label={t('availability.save')}
+            label={
+              needsFirstDay
+                ? t('availability.chooseDay')
+                : t('availability.save')
+            }
             isLoading={change.isPending}
-            isDisabled={!isOnline || isInvalid}
+            isDisabled={!isOnline || isInvalid || needsFirstDay}
             onPress={() => change.requestSave(hours)}
           />
         </>

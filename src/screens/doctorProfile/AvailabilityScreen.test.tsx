@@ -70,6 +70,28 @@ describe('weekly hours', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a day that is turned off and on keeps its hours', async () => {
+    await openFromProfile(await createThursdayDoctor(), /Availability/);
+    const thursday = await screen.findByRole('switch', { name: 'Thursday' });
+
+    await fireEvent(thursday, 'valueChange', false);
+    await fireEvent(thursday, 'valueChange', true);
+
+    expect(
+      screen.getByRole('button', { name: /^Thursday from: 10:00\sPM/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a first week without any hours cannot be saved', async () => {
+    const doctor = await createDoctor(server, { status: 'pending_review' });
+
+    await openFromProfile(doctor, /Availability/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Turn on at least one day' }),
+    ).toBeDisabled();
+  });
+
   test('copied hours are saved for the chosen day', async () => {
     const doctor = await createThursdayDoctor();
     await openFromProfile(doctor, /Availability/);

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import type { ScreenProps } from '../../routes/types';
 import { useAvailability } from '../../services/api/availability';
 import { useCredentials } from '../../services/api/credentials';
+import { radius, sizes } from '../../styles/tokens';
 import { AvailabilityEditor } from './AvailabilityEditor';
+import { WEEKDAYS } from './weeklyWindows';
 
 export function AvailabilityScreen({
   navigation,
@@ -35,9 +37,24 @@ export function AvailabilityScreen({
     <QueryScreen
       title={t('availability.title')}
       query={query}
-      skeleton={<SkeletonCards cardCount={5} lineCount={0} />}
+      skeleton={<AvailabilitySkeleton />}
     >
       {saved => <AvailabilityEditor saved={saved} />}
     </QueryScreen>
+  );
+}
+
+function AvailabilitySkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={sizes.button} borderRadius={radius.pill} />
+      {WEEKDAYS.map(weekday => (
+        <Skeleton
+          key={weekday}
+          height={sizes.button}
+          borderRadius={radius.card}
+        />
+      ))}
+    </SkeletonGroup>
   );
 }

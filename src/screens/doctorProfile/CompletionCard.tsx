@@ -37,9 +37,8 @@ export function CompletionCard({ credentials }: CompletionProps): ReactElement {
     return <Notice tone="success" message={t('completion.bookable')} />;
   }
   const state = getVerificationState(credentials);
-  const progressText = t('completion.progress', {
-    doneCount,
-    total: tasks.length,
+  const progressText = t('completion.remaining', {
+    count: tasks.length - doneCount,
   });
   return (
     <Card isHighlighted>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { ImageField } from '../../components/form/ImageField';
 import { TextField } from '../../components/form/TextField';
@@ -42,6 +43,7 @@ export function NameFields({ form }: FieldsProps): ReactElement {
         control={form.control}
         name="full_name_en"
         label={t('fields.englishName')}
+        keyboardType="ascii-capable"
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -151,13 +153,16 @@ export function PracticeFields({
         label={t('fields.arabicBio')}
         hint={t('fields.bioHint')}
         characterLimit={MAX_BIO_LENGTH}
+        style={styles.bio}
       />
       <TextField
         multiline
         control={control}
         name="bio_en"
         label={t('fields.englishBio')}
+        keyboardType="ascii-capable"
         characterLimit={MAX_BIO_LENGTH}
+        style={styles.bio}
       />
     </>
   );
@@ -174,3 +179,8 @@ function useSavedImagePath(
   const imageName = name === 'photo_path' ? 'photo' : 'license';
   return uploadPath === saved[name] ? `/doctors/${id}/${imageName}` : undefined;
 }
+
+const styles = StyleSheet.create({
+  // A long bio scrolls inside its field, which keeps the counter and the error in view.
+  bio: { maxHeight: 176 },
+});

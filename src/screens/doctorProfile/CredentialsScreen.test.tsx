@@ -27,12 +27,34 @@ async function openDraftAtLicenseStep() {
   await pressButton('Finish your credentials');
 }
 
+async function openRejectedProfile() {
+  const doctor = await createDoctor(server, { status: 'rejected' });
+  await renderApp(server, { user: doctor });
+  await pressControl('tab', /Profile/);
+}
+
+async function openCorrection() {
+  await openRejectedProfile();
+  await pressButton('Review and resubmit');
+  await pressButton('Fix and resubmit');
+}
+
 test('an incomplete step shows an error at each required field', async () => {
   await openStepper();
 
   await pressButton('Continue');
 
   expect(await screen.findAllByText('This is required.')).toHaveLength(3);
+});
+
+test('an incomplete step says so beside the button, where the fields may be out of view', async () => {
+  await openStepper();
+
+  await pressButton('Continue');
+
+  expect(
+    await screen.findByText('Check the fields marked in red.'),
+  ).toBeOnTheScreen();
 });
 
 test('typed text is saved as a draft', async () => {
@@ -65,6 +87,15 @@ test('text typed offline is saved on reconnection', async () => {
   expect(await fetchSavedName()).toBe('Mona Hassan');
 });
 
+test('text that is too long for the draft is not lost without a question', async () => {
+  const { nameInput } = await openStepper();
+  await userEvent.paste(nameInput, 'M'.repeat(101));
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a saved draft resumes at its first incomplete step', async () => {
   await openDraftAtLicenseStep();
 
@@ -89,14 +120,26 @@ test('"Finish later" leaves the stepper from a later step', async () => {
   expect(screen.queryByText('Tell us who you are')).toBeNull();
 });
 
-test('a rejected doctor reads the reason and resubmits', async () => {
-  const doctor = await createDoctor(server, { status: 'rejected' });
-  await renderApp(server, { user: doctor });
-  await pressControl('tab', /Profile/);
-  await screen.findByText('The license photo is not readable.');
+test('a rejected doctor reads the reason', async () => {
+  await openRejectedProfile();
 
-  await pressButton('Review and resubmit');
-  await pressButton('Fix and resubmit');
+  expect(
+    await screen.findByText('The license photo is not readable.'),
+  ).toBeOnTheScreen();
+});
+
+test('a step opened from the review returns to the review', async () => {
+  await openCorrection();
+
+  await pressButton('Edit: About you');
+  await pressButton('Return to the review');
+
+  expect(await screen.findByText('Check and send')).toBeOnTheScreen();
+});
+
+test('a resubmission returns a rejected doctor to review', async () => {
+  await openCorrection();
+
   await pressButton('Resubmit');
 
   expect(

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AuthenticatedImage } from '../../components/AuthenticatedImage';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -15,6 +13,7 @@ import { useInvalidate } from '../../services/api/queryKeys';
 import type { Schemas } from '../../services/api/types';
 import { CredentialsStepper } from './CredentialsStepper';
 import { LicenseRows, NameRows } from './CredentialsSummary';
+import { LicenseImage } from './LicenseImage';
 import { RejectionNotice } from './RejectionNotice';
 import { getVerificationState } from './verificationState';
 
@@ -25,8 +24,8 @@ interface CredentialsProps {
 const illustrations = {
   pending_review: 'review',
   verified: 'success',
-  rejected: 'error',
-  revoked: 'error',
+  rejected: 'search',
+  revoked: 'privacy',
 } as const;
 
 export function CredentialsScreen(): ReactElement {
@@ -82,12 +81,9 @@ function CredentialsContent({ credentials }: CredentialsProps): ReactElement {
         <NameRows values={credentials} />
         <LicenseRows values={credentials} />
         {credentials.license_image_path ? (
-          <AuthenticatedImage
-            path={`/doctors/${user.id}/license`}
-            version={credentials.license_image_path}
-            label={t('fields.license')}
-            resizeMode="contain"
-            style={styles.license}
+          <LicenseImage
+            doctorId={user.id}
+            uploadPath={credentials.license_image_path}
           />
         ) : null}
       </TitledCard>
@@ -107,7 +103,3 @@ function NextStepButton({ credentials }: CredentialsProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  license: { height: 168 },
-});

@@ -4,6 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -12,6 +13,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { applyFieldErrors } from '../../components/form/applyFieldErrors';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { ProgressSteps } from '../../components/ProgressSteps';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -47,16 +49,30 @@ export function CredentialsStepper({
   const isSubmitting =
     submitCredentials.isPending || submitCredentials.isSuccess;
   const draftStatus = useDraftAutosave(form.control, !isSubmitting);
+  const hasUnsavedChanges =
+    draftStatus === 'failed' || draftStatus === 'invalid';
   const [isUploading, setIsUploading] = useState(false);
   const [initialStep] = useState(() =>
     findStep(name => name !== 'photo_path' && saved[name] === undefined),
   );
   const [step, setStep] = useState(initialStep);
+  // A step that was opened from the review returns to it.
+  const [isEditingStep, setIsEditingStep] = useState(false);
   const stepIndex = STEPS.indexOf(step);
+  const { errors: fieldErrors } = useFormState({ control: form.control });
+  const [validatedStep, setValidatedStep] = useState<Step>();
+  const hasFieldErrors =
+    validatedStep === step &&
+    fieldsByStep[step].some(name => fieldErrors[name]);
 
   const openStep = (nextStep: Step = step): void => {
     submitCredentials.reset();
+    setIsEditingStep(false);
     setStep(nextStep);
+  };
+  const editStep = (editedStep: Step): void => {
+    openStep(editedStep);
+    setIsEditingStep(true);
   };
   // The back button and gesture go one step back, and leave from the first step.
   usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
@@ -68,8 +84,9 @@ export function CredentialsStepper({
   });
 
   const openNextStep = async (): Promise<void> => {
+    setValidatedStep(step);
     if (await form.trigger(fieldsByStep[step], { shouldFocus: true })) {
-      openStep(STEPS[stepIndex + 1]);
+      openStep(isEditingStep ? 'review' : STEPS[stepIndex + 1]);
     }
   };
   const openInvalidStep = (): void =>
@@ -85,6 +102,9 @@ export function CredentialsStepper({
     errors => setStep(findStep(name => name in errors)),
   );
 
+  const nextStepLabel = isEditingStep
+    ? t('stepper.returnToReview')
+    : t('common:actions.continue');
   const fieldProps = { form, saved, onUploadingChange: setIsUploading };
   return (
     <Screen
@@ -93,20 +113,22 @@ export function CredentialsStepper({
       title={t('credentials')}
       subtitle={t(`stepper.draft.${draftStatus}`)}
       headerAction={
-        draftStatus !== 'failed' && (
-          <IconButton
-            icon="close"
-            color="text"
-            label={t('stepper.finishLater')}
-            isDisabled={isUploading || isSubmitting}
-            onPress={() => navigation.dispatch(StackActions.popToTop())}
-          />
-        )
+        <IconButton
+          icon="close"
+          color="text"
+          label={t('stepper.finishLater')}
+          isDisabled={hasUnsavedChanges || isUploading || isSubmitting}
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
       }
       offlineMessage={t('offline')}
       footer={
         <>
-          <ErrorNotice error={submitCredentials.error} />
+          {hasFieldErrors ? (
+            <Notice tone="danger" message={t('invalidFields')} />
+          ) : (
+            <ErrorNotice error={submitCredentials.error} />
+          )}
           {step === 'review' ? (
             <Button
               label={
@@ -120,9 +142,7 @@ export function CredentialsStepper({
             />
           ) : (
             <Button
-              label={
-                isUploading ? t('uploading') : t('common:actions.continue')
-              }
+              label={isUploading ? t('uploading') : nextStepLabel}
               isDisabled={isUploading}
               onPress={() => void openNextStep()}
             />
@@ -146,7 +166,8 @@ export function CredentialsStepper({
       {step === 'review' ? (
         <ReviewStep
           values={convertToDraft(form.getValues())}
-          onEdit={openStep}
+          savedLicensePath={saved.license_image_path}
+          onEdit={editStep}
         />
       ) : (
         <Card>
@@ -157,7 +178,7 @@ export function CredentialsStepper({
         </Card>
       )}
       {stepIndex === 0 && (
-        <DiscardGuard hasUnsavedChanges={draftStatus === 'failed'} />
+        <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/Divider';
 import { InfoRow } from '../../components/InfoRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -23,6 +24,16 @@ export function NameRows({ values }: SummaryProps): ReactElement {
         value={values.full_name_en ?? ''}
       />
     </>
+  );
+}
+
+export function SexRow({ values: { sex } }: SummaryProps): ReactElement {
+  const { t } = useTranslation(['doctorProfile', 'common']);
+  return (
+    <InfoRow
+      label={t('fields.sex')}
+      value={sex ? t(`common:sex.${sex}`) : ''}
+    />
   );
 }
 
@@ -58,6 +69,7 @@ export function PracticeRows({ values }: SummaryProps): ReactElement {
           languages.map(language => t(`common:languages.${language}`)),
         )}
       />
+      <Divider />
       <Text variant="bodySmall" direction="content">
         {values.bio_ar}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -36,10 +36,22 @@ export function DayEditor({
   const { formatWeekday } = useFormatters();
   const day = formatWeekday(weekday);
   const otherWindows = windows.filter(window => window.weekday !== weekday);
-  const windowCount = windows.length - otherWindows.length;
+  const dayWindows = windows.filter(window => window.weekday === weekday);
+  const windowCount = dayWindows.length;
+  const [disabledWindows, setDisabledWindows] = useState<AvailabilityWindow[]>(
+    [],
+  );
 
   const addWindow = (): void =>
     onChange([...windows, suggestWindow(windows, weekday)]);
+  const disableDay = (): void => {
+    setDisabledWindows(dayWindows);
+    onChange(otherWindows);
+  };
+  const enableDay = (): void =>
+    disabledWindows.length > 0
+      ? onChange([...windows, ...disabledWindows])
+      : addWindow();
   const renderWindow = (
     window: AvailabilityWindow,
     index: number,
@@ -70,7 +82,7 @@ export function DayEditor({
         <Switch
           label={day}
           value={windowCount > 0}
-          onChange={isOn => (isOn ? addWindow() : onChange(otherWindows))}
+          onChange={isOn => (isOn ? enableDay() : disableDay())}
         />
       </View>
       {windows.map(renderWindow)}

@@ -93,7 +93,7 @@ function ProfileForm({
       footer={
         <>
           {hasFieldErrors ? (
-            <Notice tone="danger" message={t('edit.invalid')} />
+            <Notice tone="danger" message={t('invalidFields')} />
           ) : (
             <ErrorNotice error={submitCredentials.error} />
           )}
@@ -135,7 +135,7 @@ function ProfileForm({
           title={t('edit.warning.title')}
           message={t('edit.warning.message')}
           confirmLabel={t('edit.warning.confirm')}
-          cancelLabel={t('common:discard.cancel')}
+          cancelLabel={t('edit.warning.cancel')}
           onConfirm={() => saveProfile(unconfirmedRequest)}
           onClose={() => setUnconfirmedRequest(null)}
         />

@@ -5,32 +5,45 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InfoRow } from '../../components/InfoRow';
 import { Text } from '../../components/Text';
+import { useCurrentUser } from '../../contexts/SessionContext';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
 import type { Step } from './credentialsSteps';
-import { LicenseRows, NameRows, PracticeRows } from './CredentialsSummary';
+import {
+  LicenseRows,
+  NameRows,
+  PracticeRows,
+  SexRow,
+} from './CredentialsSummary';
+import { LicenseImage } from './LicenseImage';
 
 interface ReviewStepProps {
   values: Schemas['CredentialsDraft'];
+  /** The only license image that the server can show yet. */
+  savedLicensePath?: string;
   onEdit: (step: Step) => void;
 }
 
-export function ReviewStep({ values, onEdit }: ReviewStepProps): ReactElement {
-  const { t } = useTranslation(['doctorProfile', 'common']);
+export function ReviewStep({
+  values,
+  savedLicensePath,
+  onEdit,
+}: ReviewStepProps): ReactElement {
+  const { t } = useTranslation('doctorProfile');
+  const user = useCurrentUser();
   return (
     <>
       <StepSummary step="personal" onEdit={onEdit}>
         <NameRows values={values} />
-        {values.sex && (
-          <InfoRow
-            label={t('fields.sex')}
-            value={t(`common:sex.${values.sex}`)}
-          />
-        )}
+        <SexRow values={values} />
       </StepSummary>
       <StepSummary step="license" onEdit={onEdit}>
         <LicenseRows values={values} />
-        <InfoRow label={t('fields.license')} value={t('fields.imageAdded')} />
+        {values.license_image_path === savedLicensePath ? (
+          <LicenseImage doctorId={user.id} uploadPath={savedLicensePath} />
+        ) : (
+          <InfoRow label={t('fields.license')} value={t('fields.imageAdded')} />
+        )}
       </StepSummary>
       <StepSummary step="practice" onEdit={onEdit}>
         <PracticeRows values={values} />

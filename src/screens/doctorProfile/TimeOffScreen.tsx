@@ -19,6 +19,7 @@ import type { Schemas } from '../../services/api/types';
 import { addToDate, getCairoDate, MINUTE_MS } from '../../utils/time';
 import { AffectedAppointmentsSheet } from './AffectedAppointmentsSheet';
 import { TimeOffCard } from './TimeOffCard';
+import { addPeriod } from './timeOffPeriods';
 import { timeOffSchema } from './timeOffSchema';
 import { useAvailabilityChange } from './useAvailabilityChange';
 
@@ -61,7 +62,7 @@ function TimeOffEditor({
   const periods = saved.time_off.filter(period => period.end_date >= today);
   const availability = { ...saved, time_off: periods };
   const submitForm = handleSubmit(period =>
-    change.requestSave({ ...saved, time_off: [...periods, period] }),
+    change.requestSave({ ...saved, time_off: addPeriod(periods, period) }),
   );
 
   return (

@@ -19,7 +19,7 @@ test('a syndicate number loses its spaces and Arabic digits', () => {
 test.each([
   ['', 'required'],
   ['18A203', 'invalid'],
-  ['123456789', 'too_long'],
+  ['123456789', 'too_large'],
 ])('the syndicate number "%s" is refused as %s', (text, expectedCode) => {
   expect(v.safeParse(syndicate_no, text).issues?.[0].message).toBe(
     expectedCode,

@@ -12,6 +12,7 @@ export const SEXES = ['female', 'male'] as const;
 export const MAX_BIO_LENGTH = 1000;
 export const MAX_FEE_EGP = 20_000;
 const MAX_NAME_LENGTH = 100;
+const MAX_SYNDICATE_DIGITS = 8;
 const MAX_YEARS_EXPERIENCE = 70;
 
 export const credentialsSchema = v.object({
@@ -28,7 +29,7 @@ export const credentialsSchema = v.object({
     v.transform(text => normalizeDigits(text).replace(/\s/g, '')),
     v.nonEmpty('required'),
     v.regex(/^\d*$/, 'invalid'),
-    v.maxLength(8, 'too_long'),
+    v.maxLength(MAX_SYNDICATE_DIGITS, 'too_large'),
   ),
   license_image_path: v.pipe(v.string(), v.nonEmpty('required')),
   years_experience: createIntegerSchema(0, MAX_YEARS_EXPERIENCE),
@@ -39,11 +40,12 @@ export const credentialsSchema = v.object({
 });
 
 export type CredentialsValues = v.InferInput<typeof credentialsSchema>;
+export type CredentialsOutput = v.InferOutput<typeof credentialsSchema>;
 export type CredentialsFieldName = keyof CredentialsValues;
 export type CredentialsForm = UseFormReturn<
   CredentialsValues,
   unknown,
-  v.InferOutput<typeof credentialsSchema>
+  CredentialsOutput
 >;
 
 /** The fields that staff check against the license. */
@@ -91,5 +93,14 @@ export function convertToDraft(
       const result = v.safeParse(schema, values[name as CredentialsFieldName]);
       return result.success ? [[name, result.output]] : [];
     }),
+  );
+}
+
+/** Whether `values` holds typed text that `convertToDraft` would leave out. */
+export function hasInvalidText(values: Partial<CredentialsValues>): boolean {
+  const draft = convertToDraft(values);
+  return Object.entries(values).some(
+    ([name, value]) =>
+      typeof value === 'string' && value.trim() !== '' && !(name in draft),
   );
 }

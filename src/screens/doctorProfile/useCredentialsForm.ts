@@ -6,6 +6,8 @@ import {
   convertToFormValues,
   credentialsSchema,
   type CredentialsForm,
+  type CredentialsOutput,
+  type CredentialsValues,
 } from './credentialsSchema';
 
 /** A form that starts from `saved`. Later changes of `saved` do not replace what was typed. */
@@ -13,7 +15,7 @@ export function useCredentialsForm(
   saved: Schemas['Credentials'],
 ): CredentialsForm {
   const { formatDigits } = useFormatters();
-  return useForm({
+  return useForm<CredentialsValues, unknown, CredentialsOutput>({
     resolver: valibotResolver(credentialsSchema),
     defaultValues: convertToFormValues(saved, formatDigits),
     // A step is validated without a submit, and its errors must clear as they are fixed.

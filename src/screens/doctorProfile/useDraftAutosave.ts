@@ -4,9 +4,14 @@ import { useWatch } from 'react-hook-form';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { isConnectionError } from '../../services/api/apiError';
 import { useSaveCredentialsDraft } from '../../services/api/credentials';
-import { convertToDraft, type CredentialsForm } from './credentialsSchema';
+import {
+  convertToDraft,
+  hasInvalidText,
+  type CredentialsForm,
+} from './credentialsSchema';
 
-export type DraftStatus = 'unchanged' | 'saving' | 'saved' | 'failed';
+export type DraftStatus =
+  'unchanged' | 'saving' | 'saved' | 'invalid' | 'failed';
 
 const DEBOUNCE_MS = 800;
 
@@ -19,6 +24,9 @@ export function useDraftAutosave(
   const isOnline = useIsOnline();
   const values = useWatch({ control });
   const draft = useMemo(() => convertToDraft(values), [values]);
+  // A save replaces the whole draft, so it would erase an invalid field's last valid text.
+  const isInvalid = hasInvalidText(values);
+  const canSave = isEnabled && isOnline && !isInvalid;
   const [initialDraft] = useState(draft);
   const { mutate, error, isIdle, isPending, variables } =
     useSaveCredentialsDraft();
@@ -27,7 +35,7 @@ export function useDraftAutosave(
     isConnectionError(error);
 
   useEffect(() => {
-    if (!isEnabled || !isOnline || !needsSave) {
+    if (!canSave || !needsSave) {
       return undefined;
     }
     const saveDraft = (): void => mutate(draft);
@@ -37,8 +45,11 @@ export function useDraftAutosave(
       clearTimeout(timer);
       removeListener();
     };
-  }, [draft, isEnabled, isOnline, mutate, navigation, needsSave]);
+  }, [canSave, draft, mutate, navigation, needsSave]);
 
+  if (isInvalid) {
+    return 'invalid';
+  }
   if (error || (needsSave && !isOnline)) {
     return 'failed';
   }

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AuthenticatedImage } from '../../components/AuthenticatedImage';
 import { Card } from '../../components/Card';
 import { CopyRow } from '../../components/CopyRow';
-import { Divider } from '../../components/Divider';
 import { DoctorSummary } from '../../components/DoctorSummary';
-import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { TitledCard } from '../../components/TitledCard';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
+import {
+  NameRows,
+  PracticeRows,
+  SexRow,
+} from '../doctorProfile/CredentialsSummary';
+import { LicenseImage } from '../doctorProfile/LicenseImage';
 import { ReasonCard } from './ReasonCard';
 import { DoctorStatusBadge } from './StaffDoctorCard';
 
@@ -26,9 +27,8 @@ export function DoctorEvidence({
   onOpenDoctor,
 }: DoctorEvidenceProps): ReactElement {
   const { doctor } = item;
-  const { t } = useTranslation(['staff', 'common']);
-  const { formatDoctorName, formatList, formatMoney, formatYears } =
-    useFormatters();
+  const { t } = useTranslation('staff');
+  const { formatDoctorName } = useFormatters();
 
   return (
     <>
@@ -55,48 +55,20 @@ export function DoctorEvidence({
       </Card>
       <ReasonCard reason={item.reject_reason} />
       <TitledCard icon="id-card-outline" title={t('doctor.compare')}>
-        <AuthenticatedImage
-          path={`/doctors/${doctor.id}/license`}
-          version={item.license_image_path}
-          label={t('doctor.license')}
-          resizeMode="contain"
-          style={styles.license}
+        <LicenseImage
+          doctorId={doctor.id}
+          uploadPath={item.license_image_path}
         />
         <CopyRow
           label={t('fields.syndicateNumber')}
           value={doctor.syndicate_no}
         />
-        <InfoRow label={t('fields.arabicName')} value={doctor.full_name_ar} />
-        <InfoRow label={t('fields.englishName')} value={doctor.full_name_en} />
-        <InfoRow
-          label={t('fields.sex')}
-          value={t(`common:sex.${doctor.sex}`)}
-        />
+        <NameRows values={doctor} />
+        <SexRow values={doctor} />
       </TitledCard>
       <TitledCard icon="eye-outline" title={t('doctor.publicProfile')}>
-        <InfoRow
-          label={t('fields.experience')}
-          value={formatYears(doctor.years_experience)}
-        />
-        <InfoRow label={t('fields.fee')} value={formatMoney(doctor.fee_egp)} />
-        <InfoRow
-          label={t('fields.languages')}
-          value={formatList(
-            doctor.languages.map(language => t(`common:languages.${language}`)),
-          )}
-        />
-        <Divider />
-        <Text variant="bodySmall" direction="content">
-          {doctor.bio_ar}
-        </Text>
-        <Text variant="bodySmall" direction="content">
-          {doctor.bio_en}
-        </Text>
+        <PracticeRows values={doctor} />
       </TitledCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  license: { height: 208 },
-});

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../dev/testing/screenActions';
@@ -22,6 +23,21 @@ test('approving verifies the doctor', async () => {
 
   await screen.findByText('No applications waiting');
   expect((await doctor.api.get('/me/credentials')).status).toBe('verified');
+});
+
+test('the announcement of a decision names the doctor', async () => {
+  await createDoctor(server, { status: 'pending_review' });
+  await openVerificationQueue();
+
+  await pressButton(/Mona Hassan/);
+  await pressButton('Approve');
+  await pressButton('Approve doctor');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Doctor approved: Dr. Mona Hassan',
+    ),
+  );
 });
 
 test('a typed rejection reason reaches the doctor', async () => {
@@ -63,11 +79,29 @@ test('a search without a match says so', async () => {
   await openVerificationQueue();
 
   await userEvent.paste(
-    await screen.findByLabelText('Search by name'),
+    await screen.findByLabelText('Name or syndicate number'),
     'Karim',
   );
 
   expect(await screen.findByText('No doctor found')).toBeOnTheScreen();
+});
+
+test('a syndicate number in Arabic digits narrows the queue', async () => {
+  await createDoctor(server, { status: 'pending_review' });
+  await createDoctor(server, {
+    status: 'pending_review',
+    credentials: { full_name_en: 'Karim Adel', syndicate_no: '98765432' },
+  });
+  await openVerificationQueue();
+  await screen.findByText('Dr. Mona Hassan');
+
+  await userEvent.paste(
+    screen.getByLabelText('Name or syndicate number'),
+    '٩٨٧٦٥٤٣٢',
+  );
+
+  await waitFor(() => expect(screen.queryByText('Dr. Mona Hassan')).toBeNull());
+  expect(await screen.findByText('Dr. Karim Adel')).toBeOnTheScreen();
 });
 
 test('revoking withdraws the verification', async () => {

@@ -59,6 +59,7 @@ export function DoctorReviewScreen({
     queueRoute: 'VerificationQueue',
     queuedIds: isPending ? queue.map(({ doctor }) => doctor.id) : [],
     currentId: doctorId,
+    currentLabel: query.data ? formatDoctorName(query.data.doctor) : '',
     openItem: id => navigation.replace('DoctorReview', { doctorId: id }),
   });
 

@@ -16,6 +16,8 @@ import { MAX_REASON_LENGTH, reasonSchema } from './reasonSchema';
 interface OpenRefundSheetProps {
   isVisible: boolean;
   payment: Schemas['Payment'];
+  /** The payment pays for a visit that is still to come, so only an overpayment is refunded. */
+  isVisitUpcoming: boolean;
   onClose: () => void;
 }
 
@@ -30,6 +32,7 @@ const refundSchema = v.object({
 export function OpenRefundSheet({
   isVisible,
   payment,
+  isVisitUpcoming,
   onClose,
 }: OpenRefundSheetProps): ReactElement {
   const { t } = useTranslation('staff');
@@ -39,7 +42,9 @@ export function OpenRefundSheet({
   const { control, handleSubmit, setError } = useForm({
     resolver: valibotResolver(refundSchema),
     defaultValues: {
-      amount_egp: formatDigits(String(payment.amount_egp)),
+      amount_egp: isVisitUpcoming
+        ? ''
+        : formatDigits(String(payment.amount_egp)),
       reason: '',
     },
   });
@@ -61,7 +66,11 @@ export function OpenRefundSheet({
     <ConfirmSheet
       isVisible={isVisible}
       title={t('openRefund.title')}
-      message={t('openRefund.message')}
+      message={t(
+        isVisitUpcoming
+          ? 'openRefund.overpaymentMessage'
+          : 'openRefund.message',
+      )}
       confirmLabel={t('openRefund.confirm')}
       isLoading={createRefund.isPending}
       error={createRefund.error}

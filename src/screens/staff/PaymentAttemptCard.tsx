@@ -15,6 +15,7 @@ import { OpenRefundSheet } from './OpenRefundSheet';
 interface PaymentAttemptCardProps {
   payment: Schemas['Payment'];
   refund?: Schemas['Refund'];
+  isVisitUpcoming: boolean;
 }
 
 const statusTones: Record<Schemas['PaymentStatus'], Tone> = {
@@ -27,6 +28,7 @@ const statusTones: Record<Schemas['PaymentStatus'], Tone> = {
 export function PaymentAttemptCard({
   payment,
   refund,
+  isVisitUpcoming,
 }: PaymentAttemptCardProps): ReactElement {
   const { t } = useTranslation('staff');
   const navigation = useNavigation();
@@ -76,6 +78,7 @@ export function PaymentAttemptCard({
       <OpenRefundSheet
         isVisible={isSheetOpen}
         payment={payment}
+        isVisitUpcoming={isVisitUpcoming}
         onClose={() => setIsSheetOpen(false)}
       />
     </Card>

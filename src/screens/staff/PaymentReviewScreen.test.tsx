@@ -66,6 +66,20 @@ test('a ready-made reason reaches the patient in both languages', async () => {
   );
 });
 
+test('choosing ready-made reasons keeps the typed text', async () => {
+  await createSubmittedVisit();
+  await openFirstPayment();
+  await pressButton('Reject');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'EGP 50 short');
+
+  await pressControl('radio', 'Unreadable');
+  await pressControl('radio', 'Wrong amount');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
+    'المبلغ المحوَّل لا يطابق سعر الكشف\nThe amount you sent doesn’t match the fee\nEGP 50 short',
+  );
+});
+
 test('a rejection needs a reason', async () => {
   await createSubmittedVisit();
   await openFirstPayment();

@@ -51,6 +51,7 @@ export function PaymentReviewScreen({
     queueRoute: 'PaymentQueue',
     queuedIds,
     currentId: paymentId,
+    currentLabel: query.data?.appointment.reference ?? '',
     openItem: id => navigation.replace('PaymentReview', { paymentId: id }),
   });
   const position = queuedIds.indexOf(paymentId) + 1;
@@ -72,7 +73,7 @@ export function PaymentReviewScreen({
           item.payment.status === 'submitted' ? (
             <DecisionButtons
               acceptLabel={t(`payment.${variant}.confirm`)}
-              isAccepting={confirmPayment.isPending}
+              isAccepting={confirmPayment.isPending || confirmPayment.isSuccess}
               onAccept={submitConfirmation}
               onReject={() => setIsRejecting(true)}
             />

@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -51,6 +52,19 @@ export function ReasonSheet({
       .join('\n'),
   }));
 
+  const selectedPreset = options.find(({ value }) =>
+    reason.includes(value),
+  )?.value;
+  // A preset replaces only the previous preset, and keeps what was typed.
+  const applyPreset = (text: string): void =>
+    setValue(
+      'reason',
+      selectedPreset
+        ? reason.replace(selectedPreset, text)
+        : `${text}\n${reason}`.trim(),
+      { shouldValidate: true },
+    );
+
   const submitForm = handleSubmit(values =>
     mutation.mutate(values, {
       onSuccess: () => {
@@ -73,8 +87,8 @@ export function ReasonSheet({
       <ChipGroup
         label={t('reason.presetsLabel')}
         options={options}
-        selectedValues={[reason]}
-        onPress={text => setValue('reason', text, { shouldValidate: true })}
+        selectedValues={selectedPreset ? [selectedPreset] : []}
+        onPress={applyPreset}
       />
       <TextField
         multiline
@@ -83,7 +97,13 @@ export function ReasonSheet({
         label={t('reason.label')}
         hint={t('reason.hint')}
         characterLimit={MAX_REASON_LENGTH}
+        style={styles.reason}
       />
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the field's error on a small phone.
+  reason: { minHeight: 88 },
+});

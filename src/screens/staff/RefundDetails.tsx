@@ -6,10 +6,12 @@ import { Notice } from '../../components/Notice';
 import { TitledCard } from '../../components/TitledCard';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
+import { formatTransferAddress } from '../payment/transferAccount';
 import { AppointmentLink } from './AppointmentLink';
 import { PatientRow, ReferenceRow, StartTimeRow } from './AppointmentRows';
 import { ReasonCard } from './ReasonCard';
-import { formatTransferAddress, TransferRows } from './TransferRows';
+import { isRefundDeferred } from './refundDeferral';
+import { TransferRows } from './TransferRows';
 
 export function RefundDetails({
   item: { refund, payment, appointment },
@@ -19,6 +21,7 @@ export function RefundDetails({
   const { t } = useTranslation(['staff', 'payment']);
   const { formatDateTime, formatMoney } = useFormatters();
   const { destination } = refund;
+  const isDue = refund.status === 'due';
 
   return (
     <>
@@ -28,7 +31,14 @@ export function RefundDetails({
           message={t('refund.sentAt', { time: formatDateTime(refund.sent_at) })}
         />
       ) : null}
-      {!refund.sent_at && !destination && (
+      {isDue && isRefundDeferred(payment, appointment) && (
+        <Notice
+          tone="warning"
+          title={t('refund.deferred')}
+          message={t('refund.deferredMessage')}
+        />
+      )}
+      {isDue && !destination && (
         <Notice
           tone="warning"
           title={t('refund.noDestination')}

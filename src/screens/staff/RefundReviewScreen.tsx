@@ -14,6 +14,7 @@ import {
   useStaffRefunds,
 } from '../../services/api/staffRefunds';
 import { LeaveItemButton } from './LeaveItemButton';
+import { isRefundDeferred } from './refundDeferral';
 import { RefundDetails } from './RefundDetails';
 import { useQueueNavigation } from './useQueueNavigation';
 
@@ -36,6 +37,7 @@ export function RefundReviewScreen({
       .filter(({ refund }) => refund.destination)
       .map(({ refund }) => refund.id),
     currentId: refundId,
+    currentLabel: query.data?.appointment.reference ?? '',
     openItem: id => navigation.replace('RefundReview', { refundId: id }),
   });
 
@@ -59,7 +61,8 @@ export function RefundReviewScreen({
           offlineMessage={t('offline')}
           onRefresh={query.refetch}
           footer={
-            item.refund.status === 'due' ? (
+            item.refund.status === 'due' &&
+            !isRefundDeferred(item.payment, item.appointment) ? (
               <Button
                 label={
                   item.refund.destination

@@ -1,11 +1,16 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { reportAbsence } from '../../../dev/testing/appointmentChanges';
 import { createVisit } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { createDoctor, createStaff } from '../../../dev/testing/users';
+import {
+  createDoctor,
+  createPatient,
+  createStaff,
+} from '../../../dev/testing/users';
 
 const server = setUpTestServer();
 
@@ -30,6 +35,18 @@ test('an appointment without a free colleague says so', async () => {
   await pressButton(/Omar Fathy/);
 
   expect(await screen.findByText(/^No other doctor/)).toBeOnTheScreen();
+});
+
+test('staff dial the patient from the appointment', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const patient = await createPatient(server, { phone: '01112345678' });
+  const { appointment } = await createVisit(server, { patient });
+  await findByReference(appointment.reference);
+  await pressButton(/Omar Fathy/);
+
+  await pressButton('Call the patient');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+201112345678');
 });
 
 test('staff propose another doctor for an absent one', async () => {
@@ -62,4 +79,18 @@ test('staff open a partial refund with an amount in Arabic digits', async () => 
     path: { id: appointment.id },
   });
   expect(refund?.amount_egp).toBe(50);
+});
+
+test('the refund of a visit that is still booked cannot be sent yet', async () => {
+  const { appointment } = await createVisit(server);
+  await findByReference(appointment.reference);
+  await pressButton(/Omar Fathy/);
+  await pressButton('Open a refund');
+  await userEvent.paste(screen.getByLabelText('Amount in EGP'), '50');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Sent EGP 500');
+  await pressButton('Open refund');
+
+  await pressButton(/Refund due/);
+
+  expect(await screen.findByText('Don’t send it yet')).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentStatusBadge } from '../../components/AppointmentStatusBadge';
 import { Card } from '../../components/Card';
-import { CopyRow } from '../../components/CopyRow';
 import { Divider } from '../../components/Divider';
 import { DoctorSummary } from '../../components/DoctorSummary';
 import { InfoRow } from '../../components/InfoRow';
@@ -17,8 +16,8 @@ import { useInvalidate } from '../../services/api/queryKeys';
 import { useStaffAppointment } from '../../services/api/staffAppointments';
 import type { Schemas } from '../../services/api/types';
 import type { Tone } from '../../styles/colors';
-import { formatPhone } from '../../utils/phone';
 import { PatientRow, ReferenceRow, StartTimeRow } from './AppointmentRows';
+import { PatientPhone } from './PatientPhone';
 import { PaymentAttemptCard } from './PaymentAttemptCard';
 import { ReassignmentSection } from './ReassignmentSection';
 
@@ -64,9 +63,7 @@ export function StaffAppointmentScreen({
               value={formatMoney(appointment.fee_egp)}
             />
             <PatientRow appointment={appointment} />
-            {phone ? (
-              <CopyRow label={t('fields.phone')} value={formatPhone(phone)} />
-            ) : null}
+            {phone ? <PatientPhone phone={phone} /> : null}
           </Card>
           <ReassignmentSection appointment={appointment} />
           <SectionHeader title={t('appointment.payments')} />
@@ -77,6 +74,10 @@ export function StaffAppointmentScreen({
             <PaymentAttemptCard
               key={payment.id}
               payment={payment}
+              isVisitUpcoming={
+                payment.status === 'confirmed' &&
+                appointment.status === 'confirmed'
+              }
               refund={refunds.find(refund => refund.payment_id === payment.id)}
             />
           ))}

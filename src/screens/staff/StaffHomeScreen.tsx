@@ -7,6 +7,7 @@ import { SearchBar } from '../../components/SearchBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { TabScreen } from '../../components/TabScreen';
+import { useSearchText } from '../../components/useSearchText';
 import { useServerNow } from '../../contexts/ApiContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
@@ -19,7 +20,6 @@ import { PaymentCard } from './PaymentCard';
 import { isRefundedOnConfirmation } from './paymentUrgency';
 import { QueueTiles, QueueTilesSkeleton } from './QueueTiles';
 import { StaffAppointmentCard } from './StaffAppointmentCard';
-import { useSearchText } from './useSearchText';
 
 export function StaffHomeScreen({
   navigation,
@@ -48,6 +48,7 @@ export function StaffHomeScreen({
         <SearchBar
           {...inputProps}
           autoCapitalize="characters"
+          keyboardType="ascii-capable"
           placeholder={t('lookup.placeholder')}
         />
       }

@@ -2,18 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoRow } from '../../components/InfoRow';
 import type { Schemas } from '../../services/api/types';
-import { formatPhone } from '../../utils/phone';
-import { transferMethodIcons } from '../payment/transferAccount';
-
-/** Wallets are stored in E.164, and wallet apps show and take the national form. */
-export function formatTransferAddress(
-  method: Schemas['TransferMethod'],
-  address: string,
-): string {
-  return method === 'wallet'
-    ? formatPhone(address).replace(/\s/g, '')
-    : address;
-}
+import {
+  formatTransferAddress,
+  transferMethodIcons,
+} from '../payment/transferAccount';
 
 export function TransferMethodRow({
   method,

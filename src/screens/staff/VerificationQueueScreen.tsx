@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchBar } from '../../components/SearchBar';
 import { Segments } from '../../components/Segments';
+import { useSearchText } from '../../components/useSearchText';
 import { useStaffDoctors } from '../../services/api/staffDoctors';
 import { spacing } from '../../styles/tokens';
 import { QueueScreen } from './QueueScreen';
 import { StaffDoctorCard } from './StaffDoctorCard';
-import { useSearchText } from './useSearchText';
 
 const STATUSES = ['pending_review', 'verified', 'rejected'] as const;
 

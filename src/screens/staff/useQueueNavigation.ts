@@ -6,6 +6,8 @@ interface QueueNavigationOptions {
   queueRoute: 'PaymentQueue' | 'VerificationQueue' | 'RefundQueue';
   queuedIds: readonly string[];
   currentId: string;
+  /** Names the current item in the announcement, which shows over the next one. */
+  currentLabel: string;
   /** Replaces the current screen with the review of `id`. */
   openItem: (id: string) => void;
 }
@@ -23,6 +25,7 @@ export function useQueueNavigation({
   queueRoute,
   queuedIds,
   currentId,
+  currentLabel,
   openItem,
 }: QueueNavigationOptions): QueueNavigation {
   const navigation = useNavigation();
@@ -44,7 +47,7 @@ export function useQueueNavigation({
     leaveItem,
     finishReview: message => {
       haptics.triggerFeedback('success');
-      showToast(message, 'success');
+      showToast(`${message}: ${currentLabel}`, 'success');
       leaveItem();
     },
   };
