@@ -43,9 +43,7 @@ test('a new doctor is rejected, resubmits, is approved, sets hours and is booked
     await clickButton(doctorPage, 'Edit: License');
     await clickButton(doctorPage, 'Change image');
     await uploadLicense(doctorPage, i18n);
-    await clickButton(doctorPage, 'Continue');
-    await waitForText(doctorPage, 'Your practice');
-    await clickButton(doctorPage, 'Continue');
+    await clickButton(doctorPage, 'Return to the review');
     await clickButton(doctorPage, /^Resubmit$/);
     await waitForText(doctorPage, 'We’re checking your license');
   });

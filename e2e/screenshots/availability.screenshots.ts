@@ -2,8 +2,13 @@ import { createVisit } from '../../dev/testing/appointments';
 import { createDoctor } from '../../dev/testing/users';
 import { getWeekdayName } from '../../src/utils/time';
 import { openProfileTab, pickDateTime } from '../doctorProfile/credentialsFlow';
-import { clickButton, setOnline, waitForText } from '../support/controls';
-import { stallRequests } from '../support/routes';
+import {
+  clickButton,
+  findControl,
+  setOnline,
+  waitForText,
+} from '../support/controls';
+import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario } from '../support/scenarios';
 
 defineScenario(
@@ -82,4 +87,22 @@ defineScenario('time off', async ({ server, openApp, i18n, capture }) => {
   await capture(page, 'time-off');
   await clickButton(page, t('timeOff.removeLabel', { dates: '' }));
   await capture(page, 'time-off-remove');
+});
+
+defineScenario('no credentials', async ({ server, openApp, i18n, capture }) => {
+  const page = await openApp({
+    user: await createDoctor(server, { status: 'draft' }),
+    // Schedule links to Availability only while it does not know that the doctor is unverified.
+    preparePage: newPage => failRequests(newPage, /\/me\/credentials$/),
+  });
+  await waitForText(page, i18n.t('errors:codes.internal_error'));
+  await findControl(page, 'tab', i18n.t('navigation:tabs.Schedule')).click();
+  await waitForText(page, i18n.t('schedule:empty.setHours'));
+  await page.unrouteAll();
+  await clickButton(page, i18n.t('schedule:empty.setHours'));
+  await waitForText(
+    page,
+    i18n.t('doctorProfile:availability.credentialsFirstTitle'),
+  );
+  await capture(page, 'hours-credentials-first');
 });

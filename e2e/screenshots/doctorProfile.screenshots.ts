@@ -63,6 +63,11 @@ defineScenario('decisions', async ({ server, openApp, i18n, capture }) => {
   await capture(rejectedPage, 'profile-rejected');
   await clickButton(rejectedPage, t('actions.review'));
   await capture(rejectedPage, 'credentials-rejected');
+  await clickButton(rejectedPage, t('actions.correct'));
+  await waitForText(rejectedPage, t('steps.review.title'));
+  await stallRequests(rejectedPage, CREDENTIALS_URL);
+  await clickButton(rejectedPage, t('stepper.resubmit'));
+  await capture(rejectedPage, 'step-4-resubmitting');
 
   const doctor = await createDoctor(server);
   const page = await openApp({ user: doctor });
@@ -91,9 +96,11 @@ defineScenario('editing', async ({ server, openApp, i18n, capture }) => {
   await capture(page, 'preview');
 
   await clickButton(page, t('edit.title'));
+  await waitForText(page, t('edit.publicDetail'));
+  await capture(page, 'edit');
   await fillField(page, t('fields.feeInput'), '0');
   await clickButton(page, i18n.t('actions.save'));
-  await waitForText(page, t('edit.invalid'));
+  await waitForText(page, t('invalidFields'));
   await capture(page, 'edit-invalid');
 
   await fillField(page, t('fields.feeInput'), '500');

@@ -8,6 +8,7 @@ import {
   createStaff,
   uploadSampleImage,
 } from '../../dev/testing/users';
+import { fillField } from '../doctorProfile/credentialsFlow';
 import {
   drawSampleDocument,
   RECEIPT_LINES,
@@ -170,6 +171,12 @@ defineScenario('verification', async ({ server, openApp, i18n, capture }) => {
   await clickButton(page, t('doctor.revoke.confirm'));
   await waitForText(page, i18n.t('errors:fields.required'));
   await capture(page, 'verification-revoke-invalid');
+
+  await page.reload();
+  await clickButton(page, t('queues.verification.title'));
+  await page.getByRole('searchbox').fill('٩٩٩');
+  await waitForText(page, t('doctor.empty.search.title'));
+  await capture(page, 'verification-search-empty');
 });
 
 defineScenario('reassignment', async ({ server, openApp, i18n, capture }) => {
@@ -196,12 +203,28 @@ defineScenario('reassignment', async ({ server, openApp, i18n, capture }) => {
   await capture(page, 'appointment-proposed');
   await clickButton(page, t('openRefund.title'));
   await capture(page, 'appointment-open-refund');
+
+  await fillField(page, t('openRefund.amount'), '٥٠');
+  await fillField(
+    page,
+    t('reason.label'),
+    t('reason.presets.wrongAmount.text'),
+  );
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('openRefund.confirm') })
+    .click();
+  await clickButton(page, t('refund.status.due'));
+  await waitForText(page, t('refund.deferredMessage'));
+  await capture(page, 'refund-review-deferred');
 });
 
 defineScenario('refunds', async ({ server, openApp, i18n, capture }) => {
   const t = i18n.getFixedT(null, 'staff');
   const status = 'cancelled';
-  const { doctor, patient } = await createVisit(server, { status });
+  const { doctor, patient, appointment } = await createVisit(server, {
+    status,
+  });
   await patient.api.put('/me/refund-destination', {
     body: { method: 'instapay', address: 'omar@instapay' },
   });
@@ -224,4 +247,41 @@ defineScenario('refunds', async ({ server, openApp, i18n, capture }) => {
   await clickButton(page, HODA);
   await waitForText(page, t('refund.noDestinationMessage'));
   await capture(page, 'refund-review-no-destination');
+
+  await page.reload();
+  await page.getByRole('searchbox').fill(appointment.reference);
+  await clickButton(page, OMAR);
+  await clickButton(page, t('refund.status.sent'));
+  await waitForText(page, t('refund.originalPayment'));
+  await capture(page, 'refund-review-sent');
 });
+
+defineScenario(
+  'pending requests',
+  async ({ server, openApp, i18n, capture }) => {
+    const t = i18n.getFixedT(null, 'staff');
+    const page = await openApp({ user: await createStaff(server) });
+    await submitReceipt(
+      page,
+      await createVisit(server, { status: 'pending_payment' }),
+    );
+    await stallRequests(page, /\/staff\/payments\/[^/]+$/);
+    await clickButton(page, OMAR);
+    await findControl(page, 'button', i18n.t('actions.back')).waitFor();
+    await capture(page, 'payment-review-loading');
+
+    await page.unrouteAll();
+    await page.reload();
+    await clickButton(page, OMAR);
+    await findControl(page, 'button', t('payment.receipt')).waitFor();
+    await stallRequests(page, /\/confirm$/);
+    await clickButton(page, t('payment.visit.confirm'));
+    await capture(page, 'payment-review-submitting');
+
+    await page.reload();
+    await clickButton(page, t('queues.payment.title'));
+    await waitForText(page, t('queues.payment.order'));
+    await setOnline(page, false);
+    await capture(page, 'payment-queue-offline');
+  },
+);
