@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../routes/types';
 import { useUpdateUser } from '../../services/api/account';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
+import { useIsShortWindow } from './useIsShortWindow';
 
 type Role = Schemas['Role'];
 
@@ -29,6 +30,7 @@ export function RoleChoiceScreen({
   const { t } = useTranslation(['auth', 'common', 'settings']);
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
   const updateUser = useUpdateUser();
   const [selectedRole, setSelectedRole] = useState<Role | null>(user.role);
 
@@ -71,7 +73,7 @@ export function RoleChoiceScreen({
       }
     >
       <View style={styles.introduction}>
-        <Illustration name="doctors" width={180} />
+        {!isShortWindow && <Illustration name="doctors" width={180} />}
         <Text role="heading" variant="title" align="center">
           {t('role.subtitle')}
         </Text>

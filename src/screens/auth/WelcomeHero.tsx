@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
@@ -11,10 +11,9 @@ import { useChangeLocale } from '../../contexts/LocaleProvider';
 import { useLocale } from '../../i18n/locale';
 import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const RING_DIAMETERS = [240, 380, 520];
-/** Below this window height a smaller logo keeps both sign-in buttons in view. */
-const COMPACT_HEIGHT = 700;
 const COMPACT_LOGO_SIZE = 48;
 
 /** The brand on the teal band, with the language toggle. */
@@ -22,7 +21,7 @@ export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common', 'settings']);
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const changeLocale = useChangeLocale();
   const otherLocale = useLocale() === 'ar' ? 'en' : 'ar';
   const otherLanguageName = t(`settings:languageNames.${otherLocale}`);
@@ -47,7 +46,7 @@ export function WelcomeHero(): ReactElement {
               style={[styles.ring, { width: diameter, height: diameter }]}
             />
           ))}
-          <Logo size={isCompact ? COMPACT_LOGO_SIZE : undefined} />
+          <Logo size={isShortWindow ? COMPACT_LOGO_SIZE : undefined} />
         </View>
         <Text role="heading" variant="display" color="onHeader" align="center">
           {t('common:appName')}
