@@ -11,6 +11,8 @@ import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
 import { createSteps } from '../support/steps';
 
+const SIGN_ROUTE = /\/sign\?/;
+
 /** Books a visit for the sample patient at `patientIndex`, in the scenario's language. */
 async function createSampleVisit(
   { server, locale }: ScenarioContext,
@@ -152,7 +154,7 @@ defineScenario('outcome', async context => {
   await signOutcome(firstVisit, outcome);
   const { patient, doctor, appointment } = firstVisit;
   const startsAt = '2027-03-10T17:00:00+02:00';
-  await createVisit(server, {
+  const secondVisit = await createVisit(server, {
     patient,
     doctor,
     startsAt,
@@ -206,11 +208,19 @@ defineScenario('outcome', async context => {
 
   await press(i18n.t('schedule:editor.preview'));
   await captureText('21-preview', i18n.t('schedule:preview.notice'));
-  await failRequests(page, /\/sign$/);
+  await failRequests(page, SIGN_ROUTE);
   await press(i18n.t('schedule:preview.sign'));
   await press(i18n.t('schedule:preview.confirm'));
   await captureText('22-sign-error', i18n.t('errors:codes.internal_error'));
-  await page.unroute(/\/sign$/);
+  await page.unroute(SIGN_ROUTE);
+
+  await doctor.api.post('/appointments/{id}/outcomes', {
+    path: { id: secondVisit.appointment.id },
+    body: { ...outcome, diagnosis: correctedDiagnosis },
+  });
+  await press(i18n.t('schedule:preview.confirm'));
+  await captureText('22-sign-stale', i18n.t('schedule:preview.changed'));
+  await press(i18n.t('schedule:preview.sign'));
   await press(i18n.t('schedule:preview.confirm'));
   await captureText('23-signed', i18n.t('schedule:visit.writeCorrection'));
 

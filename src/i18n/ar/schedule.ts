@@ -5,6 +5,7 @@ export const schedule = {
   laterToday: 'لاحقًا اليوم',
   waiting: 'في الانتظار',
   absent: 'اعتذرت',
+  unsigned: 'بانتظار توقيعك',
   join: 'ادخل المكالمة',
   rejoin: 'عُد إلى المكالمة',
   openVisit: 'الكشف والسجل',
@@ -16,7 +17,7 @@ export const schedule = {
       message: 'عندما يحجز مريض أحد مواعيدك ستجد الكشف هنا.',
     },
     to_sign: {
-      title: 'وقّعت كل النتائج',
+      title: 'لا توجد نتائج للتوقيع',
       message: 'ستجد هنا كل كشف لم توقّع نتيجته بعد.',
     },
     past: {
@@ -27,7 +28,7 @@ export const schedule = {
     unverified: {
       title: 'حسابك غير متاح للحجز بعد',
       message: 'ستجد حجوزات مرضاك هنا بعد أن يراجع فريقنا أوراقك ويوثّق حسابك.',
-      action: 'افتح حسابك',
+      action: 'راجع حالة حسابك',
     },
   },
   visit: {
@@ -86,6 +87,7 @@ export const schedule = {
       done: 'سجّلنا اعتذارك',
     },
     outcome: 'نتيجة هذا الكشف',
+    outcomeSigned: 'وقّعت نتيجة هذا الكشف، وهي الآن في السجل الصحي.',
     writeOutcome: 'اكتب النتيجة',
     continueDraft: 'أكمل المسودة',
     writeCorrection: 'اكتب تصحيحًا',
@@ -104,8 +106,8 @@ export const schedule = {
       'السجل غير متاح لك، فلا تظهر النتيجة السابقة. اكتب النتيجة كاملة من جديد، بكل أدويتها.',
     medicineNumber: 'الدواء {{position, number}}',
     drug: 'اسم الدواء',
-    dosePlaceholder: '٥ مجم، مرة يوميًا',
-    durationPlaceholder: '٣٠ يومًا',
+    dosePlaceholder: 'مثال: قرص صباحًا بعد الأكل',
+    durationPlaceholder: 'مثال: أسبوعان',
     addMedicine: 'أضف دواءً',
     removeMedicine: 'احذف الدواء {{position, number}}',
     saveStatus: {

@@ -30,10 +30,7 @@ export function CareTeamMemberCard({
   const revokeAccess = useRevokeAccess(member.doctor_id);
   const [isConfirming, setIsConfirming] = useState(false);
   const hasAccess = member.revoked_at === undefined;
-  const textOptions = {
-    name: formatDoctorName(member.doctor),
-    context: member.doctor.sex,
-  };
+  const name = formatDoctorName(member.doctor);
 
   function openConfirmation(): void {
     revokeAccess.reset();
@@ -44,14 +41,14 @@ export function CareTeamMemberCard({
     revokeAccess.mutate(undefined, {
       onSuccess: () => {
         setIsConfirming(false);
-        showToast(t('careTeam.revoked', textOptions));
+        showToast(t('careTeam.revoked', { name }));
       },
     });
   }
 
   function grantAgain(): void {
     grantAccess.mutate(undefined, {
-      onSuccess: () => showToast(t('careTeam.granted', textOptions)),
+      onSuccess: () => showToast(t('careTeam.granted', { name })),
     });
   }
 
@@ -62,10 +59,7 @@ export function CareTeamMemberCard({
         trailing={
           <Badge
             tone={hasAccess ? 'success' : 'neutral'}
-            label={t(
-              hasAccess ? 'careTeam.hasAccess' : 'careTeam.noAccess',
-              textOptions,
-            )}
+            label={t(hasAccess ? 'careTeam.hasAccess' : 'careTeam.noAccess')}
           />
         }
       />
@@ -80,7 +74,7 @@ export function CareTeamMemberCard({
         label={t('careTeam.lastOpened')}
         value={
           member.last_opened_at === undefined
-            ? t('careTeam.neverOpened', textOptions)
+            ? t('careTeam.neverOpened')
             : formatDateTime(member.last_opened_at, now)
         }
       />
@@ -96,8 +90,8 @@ export function CareTeamMemberCard({
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
-        title={t('careTeam.revokeTitle', { name: textOptions.name })}
-        message={t('careTeam.revokeMessage', textOptions)}
+        title={t('careTeam.revokeTitle', { name })}
+        message={t('careTeam.revokeMessage', { context: member.doctor.sex })}
         confirmLabel={t('careTeam.revokeConfirm')}
         isLoading={revokeAccess.isPending}
         error={revokeAccess.error}

@@ -42,6 +42,7 @@ export const OutcomeCard = memo(function OutcomeCard({
             variant="heading"
             color={isSuperseded ? 'textMuted' : 'text'}
             direction="content"
+            align="start"
             numberOfLines={2}
           >
             {outcome.diagnosis}

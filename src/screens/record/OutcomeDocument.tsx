@@ -40,7 +40,7 @@ export function OutcomeDocument({
         )}
       </Card>
       <TitledCard icon="pulse-outline" title={t('outcome.diagnosis')}>
-        <Text variant="heading" direction="content" selectable>
+        <Text variant="heading" direction="content" align="start" selectable>
           {outcome.diagnosis}
         </Text>
       </TitledCard>

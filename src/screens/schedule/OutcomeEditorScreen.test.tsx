@@ -59,6 +59,12 @@ function saveDraftOnAnotherDevice(diagnosis: string): Promise<unknown> {
   });
 }
 
+function revokeAccess(): Promise<unknown> {
+  return visit.patient.api.delete('/care-team/{doctor_id}', {
+    path: { doctor_id: visit.doctor.id },
+  });
+}
+
 async function waitForDraft(diagnosis: string): Promise<void> {
   await waitFor(async () =>
     expect(await listOutcomes()).toMatchObject([
@@ -205,11 +211,19 @@ test('a correction starts from the signed outcome and links it', async () => {
   });
 });
 
+test('a doctor without access to the record signs, and the visit says so', async () => {
+  await revokeAccess();
+  await openEditor();
+  await fillField('Diagnosis', 'Tension headache');
+
+  await previewAndSign();
+
+  expect(await screen.findByText(/You signed this outcome/)).toBeOnTheScreen();
+});
+
 test('a correction without access to the record asks for the whole outcome', async () => {
   await signOutcome(visit);
-  await visit.patient.api.delete('/care-team/{doctor_id}', {
-    path: { doctor_id: visit.doctor.id },
-  });
+  await revokeAccess();
   await openVisit();
 
   await pressButton('Write a correction');

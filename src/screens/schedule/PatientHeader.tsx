@@ -9,7 +9,11 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
-import { hasReportedAbsence, isPatientWaiting } from './visitRules';
+import {
+  hasReportedAbsence,
+  isPatientWaiting,
+  needsOutcome,
+} from './visitRules';
 
 type Appointment = Schemas['Appointment'];
 
@@ -56,6 +60,9 @@ export function VisitBadge({
   }
   if (hasReportedAbsence(appointment)) {
     return <Badge tone="warning" label={t('absent')} />;
+  }
+  if (needsOutcome(appointment)) {
+    return <Badge tone="warning" label={t('unsigned')} />;
   }
   return <AppointmentStatusBadge status={appointment.status} />;
 }

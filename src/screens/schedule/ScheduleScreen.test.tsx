@@ -86,6 +86,15 @@ test('a completed visit without an outcome is listed under To sign', async () =>
   expect(await screen.findByText('Omar Fathy')).toBeOnTheScreen();
 });
 
+test('Past marks a completed visit whose outcome is not signed', async () => {
+  const { doctor } = await createVisit(server, { status: 'completed' });
+  await renderApp(server, { user: doctor });
+
+  await openTab('Past');
+
+  expect(await screen.findByText('Not signed yet')).toBeOnTheScreen();
+});
+
 test("a visit shows the patient's sex, age and shared outcomes", async () => {
   await renderApp(server, { user: (await createFollowUp()).doctor });
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonVariant } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useVisitOutcomes } from '../../services/api/outcomes';
 import type { Schemas } from '../../services/api/types';
@@ -25,6 +26,13 @@ export function VisitOutcome({
     <>
       <SectionHeader title={t('visit.outcome')} />
       {signedOutcome && <OutcomeCard outcome={signedOutcome} />}
+      {!signedOutcome && appointment.outcome_id !== undefined && (
+        <Notice
+          tone="success"
+          icon="lock-closed"
+          message={t('visit.outcomeSigned')}
+        />
+      )}
       <WriteOutcomeButton
         appointmentId={appointment.id}
         correctsOutcomeId={appointment.outcome_id}
