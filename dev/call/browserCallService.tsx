@@ -26,7 +26,11 @@ const browserWebRtc: WebRtc = {
     });
     return connection as PeerConnection;
   },
-  getUserMedia: constraints => navigator.mediaDevices.getUserMedia(constraints),
+  getUserMedia(constraints) {
+    // react-native-webrtc starts its media engine at launch, and Chromium on first use.
+    RTCRtpSender.getCapabilities('video');
+    return navigator.mediaDevices.getUserMedia(constraints);
+  },
   releaseStream(stream) {
     (stream as MediaStream).getTracks().forEach(track => track.stop());
   },

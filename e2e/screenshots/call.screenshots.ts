@@ -274,3 +274,28 @@ defineScenario('a call that fails', async context => {
     i18n.t('call:ended.visitClosed.title'),
   );
 });
+
+defineScenario('a call that is cut short', async context => {
+  const { server, i18n } = context;
+  const { visit, page, call } = await openScriptedPreCall(context, 'patient');
+  const captureWithText = createCapture(context, page);
+  await pressButton(page, i18n.t('call:preCall.join'));
+  await page.getByTestId('remote-video').waitFor();
+
+  await call.evaluate(service => service.local.startCall('patient').hangUp());
+  await captureWithText(
+    '30-superseded',
+    i18n.t('call:ended.superseded.message'),
+  );
+
+  await pressButton(page, i18n.t('call:ended.rejoin'));
+  await page.getByTestId('remote-video').waitFor();
+  await call.evaluate(service => service.setNetwork('offline'));
+  await page.getByText(i18n.t('call:stage.reconnecting')).waitFor();
+  await server.setClock(addMinutes(visit.appointment.ends_at, 60));
+  await page.clock.fastForward('02:00:00');
+  await captureWithText(
+    '31-dropped-too-late',
+    i18n.t('call:ended.droppedLate.message'),
+  );
+});

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   openPreCall,
@@ -104,4 +104,24 @@ test('releases the camera when the user goes back', async () => {
   await pressButton('Back');
 
   expect(call.local.webRtc.openStreams.size).toBe(0);
+});
+
+test('releases the camera while the app is in the background', async () => {
+  const { call } = await renderPreCall();
+  await screen.findByTestId('local-video');
+
+  await setAppState('background');
+
+  await waitFor(() => expect(call.local.webRtc.openStreams.size).toBe(0));
+});
+
+test('keeps the camera open when the user joins', async () => {
+  const { call } = await renderPreCall();
+  await screen.findByTestId('local-video');
+  const releaseStream = jest.spyOn(call.local.webRtc, 'releaseStream');
+
+  await pressButton('Join call');
+
+  await screen.findByTestId('remote-video');
+  expect(releaseStream).not.toHaveBeenCalled();
 });

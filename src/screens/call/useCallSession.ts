@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { useApi } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -13,6 +12,7 @@ import type {
   CallSettings,
 } from '../../services/call/types';
 import { createObservable } from '../../utils/observable';
+import { useIsInBackground } from './useIsInBackground';
 
 /** Joins on mount and hangs up on unmount. It returns null on the first render only. */
 export function useCallSession(
@@ -24,6 +24,7 @@ export function useCallSession(
   const { call } = useServices();
   const api = useApi();
   const socket = useSocket();
+  const isInBackground = useIsInBackground();
   const [currentSession] = useState(() =>
     createObservable<CallSession | null>(null),
   );
@@ -45,15 +46,12 @@ export function useCallSession(
   useEffect(() => {
     const session = startSession();
     currentSession.setValue(session);
-    // `inactive` is iOS's control center or app switcher, where the camera keeps running.
-    const subscription = AppState.addEventListener('change', status =>
-      session.setInBackground(status === 'background'),
-    );
-    return () => {
-      subscription.remove();
-      session.hangUp();
-    };
+    return () => session.hangUp();
   }, [currentSession]);
+
+  useEffect(() => {
+    currentSession.getValue()?.setInBackground(isInBackground);
+  }, [currentSession, isInBackground]);
 
   return useObservable(currentSession);
 }

@@ -1,17 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import type { CameraFacing, CameraState } from '../../services/call/types';
+import { useIsInBackground } from './useIsInBackground';
 
 const CLOSED: CameraState = { status: 'closed' };
 
-/** Keeps the camera open while mounted. A null `facing` closes it. */
+/** Keeps the camera open while the screen is visible. A null `facing` closes it. */
 export function useCameraPreview(facing: CameraFacing | null): CameraState {
   const { call } = useServices();
   const [state, setState] = useState(CLOSED);
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  const isVisible = isFocused && !isInBackground;
 
   useEffect(() => {
-    if (!facing) {
+    if (!facing || !isVisible) {
       return undefined;
     }
     const releaseCamera = call.openCamera(facing, setState);
@@ -19,7 +24,7 @@ export function useCameraPreview(facing: CameraFacing | null): CameraState {
       releaseCamera();
       setState(CLOSED);
     };
-  }, [call, facing]);
+  }, [call, facing, isVisible]);
 
   return state;
 }

@@ -25,8 +25,7 @@ export class Answerer extends Negotiator {
         ? this.link
         : this.replaceLink(signal.generation);
     this.beginNegotiation(signal.offer_number);
-    const sdp = await link.acceptOffer(signal.sdp ?? '');
-    this.sendSignal({ type: 'answer', sdp });
+    await link.answerOffer(signal.sdp ?? '');
     this.completeNegotiation();
   }
 

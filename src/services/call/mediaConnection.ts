@@ -9,7 +9,7 @@ import {
 import { StatsSampler } from './statsSampler';
 
 // ICE itself takes over 5 seconds to report a dead path.
-const SILENT_SAMPLE_COUNT_FOR_RESTART = 2;
+const SILENT_SAMPLE_COUNT_FOR_OUTAGE = 2;
 
 export interface MediaConnectionOptions extends NegotiatorOptions {
   isOfferer: boolean;
@@ -42,6 +42,13 @@ export class MediaConnection {
     );
   }
 
+  /** Whether media that once flowed has stopped arriving. */
+  get isInterrupted(): boolean {
+    return this.negotiator.isConnected
+      ? this.silentSampleCount >= SILENT_SAMPLE_COUNT_FOR_OUTAGE
+      : this.hasEverConnected;
+  }
+
   /** A socket that reconnects may be on a new network, so media that has stopped moves at once. */
   restartIfStalled(): void {
     if (!this.negotiator.isConnected || this.silentSampleCount > 0) {
@@ -59,6 +66,7 @@ export class MediaConnection {
       this.hasEverConnected = true;
     } else {
       this.sampler = new StatsSampler();
+      this.silentSampleCount = 0;
       // Congestion can itself disconnect ICE, and video would then cause it again.
       if (!this.monitor.isVideoSuspended) {
         this.monitor.reset();
@@ -78,7 +86,7 @@ export class MediaConnection {
       this.silentSampleCount = sample.isReceiving
         ? 0
         : this.silentSampleCount + 1;
-      if (this.silentSampleCount === SILENT_SAMPLE_COUNT_FOR_RESTART) {
+      if (this.silentSampleCount === SILENT_SAMPLE_COUNT_FOR_OUTAGE) {
         this.negotiator.restart();
       }
       this.monitor.addSample(sample, this.options.getVideoActivity());

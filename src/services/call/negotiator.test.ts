@@ -7,6 +7,7 @@ import {
   SIGNAL_TIMEOUT_MS,
 } from './negotiator';
 import { Offerer } from './offerer';
+import { PeerConnectionFactory } from './peerConnectionFactory';
 
 interface Side {
   negotiator: Negotiator;
@@ -23,8 +24,7 @@ function createSide(Role: typeof Offerer | typeof Answerer): Side {
   const outbox: Signal[] = [];
   const noTrack = { track: null, maxBitrate: 0 };
   const negotiator = new Role({
-    webRtc,
-    iceServers: [],
+    connectionFactory: new PeerConnectionFactory(webRtc, []),
     sendSignal: signal => outbox.push(signal),
     getOutgoingMedia: () => ({ audio: noTrack, video: noTrack }),
     onChange: () => {},

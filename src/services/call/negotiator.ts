@@ -1,13 +1,8 @@
 import type { Schemas } from '../api/types';
+import type { PeerConnectionFactory } from './peerConnectionFactory';
 import { type OutgoingMedia, PeerLink } from './peerLink';
 import { TaskQueue } from './taskQueue';
-import type {
-  IceCandidate,
-  IceServer,
-  MediaStream,
-  StatsReport,
-  WebRtc,
-} from './webRtc';
+import type { IceCandidate, MediaStream, StatsReport } from './webRtc';
 
 /** How long a signal may stay unanswered before it is sent again. */
 export const SIGNAL_TIMEOUT_MS = 4_000;
@@ -20,8 +15,7 @@ export type Signal = Omit<
 >;
 
 export interface NegotiatorOptions {
-  webRtc: WebRtc;
-  iceServers: IceServer[];
+  connectionFactory: PeerConnectionFactory;
   sendSignal(signal: Signal): void;
   getOutgoingMedia(): OutgoingMedia;
   /** Called when `isConnected` or `remoteStream` changes. */
@@ -96,14 +90,19 @@ export abstract class Negotiator {
   protected replaceLink(generation: number): PeerLink {
     this.link?.close();
     this.generation = generation;
-    this.link = new PeerLink(this.options.webRtc, this.options.iceServers, {
-      onCandidate: candidate => this.sendCandidate(candidate),
-      onConnectedChange: isConnected => this.handleConnectedChange(isConnected),
-      onRemoteStream: stream => {
-        this.remoteStream = stream;
-        this.options.onChange();
+    this.link = new PeerLink(
+      this.options.connectionFactory.createConnection(),
+      {
+        onDescription: ({ type, sdp }) => this.sendSignal({ type, sdp }),
+        onCandidate: candidate => this.sendCandidate(candidate),
+        onConnectedChange: isConnected =>
+          this.handleConnectedChange(isConnected),
+        onRemoteStream: stream => {
+          this.remoteStream = stream;
+          this.options.onChange();
+        },
       },
-    });
+    );
     this.isConnected = false;
     this.remoteStream = null;
     this.options.onChange();

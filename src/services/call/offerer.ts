@@ -54,6 +54,6 @@ export class Offerer extends Negotiator {
         ? this.link
         : this.replaceLink(this.generation + 1);
     this.beginNegotiation(this.offerNumber + 1);
-    this.sendSignal({ type: 'offer', sdp: await link.createOffer() });
+    await link.makeOffer();
   }
 }

@@ -1,13 +1,12 @@
 import { tuneRemoteSdp } from './sdp';
 import type {
   IceCandidate,
-  IceServer,
   MediaStream,
   MediaTrack,
   PeerConnection,
   Sender,
+  SessionDescription,
   StatsReport,
-  WebRtc,
 } from './webRtc';
 
 export interface OutgoingTrack {
@@ -23,6 +22,8 @@ export interface OutgoingMedia {
 }
 
 export interface PeerLinkListener {
+  /** Called before the description is applied, so that both sides apply it at the same time. */
+  onDescription(description: SessionDescription): void;
   onCandidate(candidate: IceCandidate): void;
   onConnectedChange(isConnected: boolean): void;
   onRemoteStream(stream: MediaStream): void;
@@ -33,18 +34,12 @@ export interface PeerLinkListener {
  * as `sendrecv`, so starting or stopping a track needs no further negotiation.
  */
 export class PeerLink {
-  private readonly connection: PeerConnection;
   private isClosed = false;
 
   constructor(
-    webRtc: WebRtc,
-    iceServers: IceServer[],
-    listener: PeerLinkListener,
+    private readonly connection: PeerConnection,
+    private readonly listener: PeerLinkListener,
   ) {
-    this.connection = webRtc.createPeerConnection({
-      iceServers,
-      bundlePolicy: 'max-bundle',
-    });
     this.connection.addEventListener('icecandidate', ({ candidate }) => {
       if (!this.isClosed && candidate?.candidate) {
         listener.onCandidate(candidate);
@@ -67,20 +62,19 @@ export class PeerLink {
     );
   }
 
-  /** Returns the SDP of the first offer, or of an ICE restart on later calls. */
-  async createOffer(): Promise<string> {
+  /** Makes the first offer, or an ICE restart on later calls. */
+  async makeOffer(): Promise<void> {
     const iceRestart = this.connection.getTransceivers().length > 0;
     if (!iceRestart) {
       this.connection.addTransceiver('audio', { direction: 'sendrecv' });
       this.connection.addTransceiver('video', { direction: 'sendrecv' });
     }
-    const offer = await this.connection.createOffer({ iceRestart });
-    await this.connection.setLocalDescription(offer);
-    return offer.sdp;
+    await this.setLocalDescription(
+      await this.connection.createOffer({ iceRestart }),
+    );
   }
 
-  /** Returns the SDP of the answer. */
-  async acceptOffer(sdp: string): Promise<string> {
+  async answerOffer(sdp: string): Promise<void> {
     await this.connection.setRemoteDescription({
       type: 'offer',
       sdp: tuneRemoteSdp(sdp),
@@ -88,9 +82,7 @@ export class PeerLink {
     for (const transceiver of this.connection.getTransceivers()) {
       transceiver.direction = 'sendrecv';
     }
-    const answer = await this.connection.createAnswer();
-    await this.connection.setLocalDescription(answer);
-    return answer.sdp;
+    await this.setLocalDescription(await this.connection.createAnswer());
   }
 
   acceptAnswer(sdp: string): Promise<void> {
@@ -122,6 +114,15 @@ export class PeerLink {
   close(): void {
     this.isClosed = true;
     this.connection.close();
+  }
+
+  private async setLocalDescription(
+    description: SessionDescription,
+  ): Promise<void> {
+    if (!this.isClosed) {
+      this.listener.onDescription(description);
+      await this.connection.setLocalDescription(description);
+    }
   }
 }
 

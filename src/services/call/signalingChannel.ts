@@ -23,6 +23,14 @@ export interface SignalingListener {
   onRefusal(reason: 'replaced' | 'visitClosed'): void;
 }
 
+/** If the event is lost, the presence expires on the server. */
+export function leaveChannel(
+  socket: CallSocket,
+  { call_channel, connection_id }: Schemas['CallConnection'],
+): void {
+  socket.emit('call:leave', { call_channel, connection_id }).catch(() => {});
+}
+
 /** This device's presence in a call channel, and its exchange of signals with the other side. */
 export class SignalingChannel {
   /** Whether the server acknowledged the latest update. */
@@ -86,8 +94,7 @@ export class SignalingChannel {
     this.isClosed = true;
     clearTimeout(this.updateTimer);
     this.subscriptions.forEach(unsubscribe => unsubscribe());
-    // If this is lost, the presence expires on the server.
-    this.socket.emit('call:leave', this.connection).catch(() => {});
+    leaveChannel(this.socket, this.connection);
   }
 
   private async sendUpdate(): Promise<void> {

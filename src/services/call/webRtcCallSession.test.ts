@@ -85,6 +85,34 @@ describe('joining', () => {
     });
   });
 
+  test('leaves a call that it is admitted to after the hang-up', async () => {
+    const emit = jest.spyOn(patientDevice.socket, 'emit');
+
+    patientDevice.startCall('patient').hangUp();
+    await advanceSeconds(0);
+
+    expect(emit.mock.calls.map(([event]) => event)).toEqual(['call:leave']);
+  });
+
+  test('starts the audio session without waiting for the join request', () => {
+    const startAudioSession = jest.spyOn(patientDevice.audioSession, 'start');
+
+    patientDevice.startCall('patient');
+
+    expect(startAudioSession).toHaveBeenCalledTimes(1);
+  });
+
+  test('closes the connection that was created for a call that never started', async () => {
+    patient = patientDevice.startCall('patient');
+    await advanceSeconds(0);
+
+    patient.hangUp();
+
+    expect(patientDevice.webRtc.connections).toMatchObject([
+      { connectionState: 'closed' },
+    ]);
+  });
+
   test('releases a microphone that opens after the hang-up', async () => {
     patientDevice.startCall('patient').hangUp();
     await advanceSeconds(0);
@@ -208,6 +236,33 @@ describe('during a call', () => {
     expect(patientDevice.webRtc.connections[0]?.completedNegotiationCount).toBe(
       2,
     );
+  });
+
+  test('stops video while no packets arrive', async () => {
+    patientDevice.webRtc.network = 'offline';
+
+    await advanceSeconds(2);
+
+    expect(getSentKinds().patient).toEqual(['audio']);
+  });
+
+  test('resumes video when packets arrive again', async () => {
+    patientDevice.webRtc.network = 'offline';
+    await advanceSeconds(3);
+
+    patientDevice.webRtc.network = 'good';
+    await advanceSeconds(1);
+
+    expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
+  });
+
+  test('publishes no state while nothing changes', async () => {
+    const listener = jest.fn();
+    patient.state.subscribe(listener);
+
+    await advanceSeconds(30);
+
+    expect(listener).not.toHaveBeenCalled();
   });
 
   test('drops the call at 60 seconds, whatever was retried meanwhile', async () => {

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import {
   createObservable,
   type MutableObservable,
@@ -5,8 +7,9 @@ import {
 import type { Camera } from './camera';
 import { LocalCapture } from './localCapture';
 import { MediaConnection } from './mediaConnection';
+import { PeerConnectionFactory } from './peerConnectionFactory';
 import type { OutgoingMedia } from './peerLink';
-import { SignalingChannel } from './signalingChannel';
+import { leaveChannel, SignalingChannel } from './signalingChannel';
 import type {
   AudioSession,
   CallAccess,
@@ -18,7 +21,7 @@ import type {
   CallStatus,
   FinalCallStatus,
 } from './types';
-import type { IceServer, WebRtc } from './webRtc';
+import type { WebRtc } from './webRtc';
 
 export const RECONNECT_TIMEOUT_MS = 60_000;
 
@@ -43,7 +46,7 @@ export class WebRtcCallSession implements CallSession {
   private settings: CallSettings;
   private channel: SignalingChannel | null = null;
   private media: MediaConnection | null = null;
-  private iceServers: IceServer[] = [];
+  private connectionFactory: PeerConnectionFactory | null = null;
   private finalStatus: FinalCallStatus | null = null;
   private joinError: unknown = null;
   private isInBackground = false;
@@ -61,8 +64,8 @@ export class WebRtcCallSession implements CallSession {
       this.update(),
     );
     this.state = createObservable(this.createState());
-    this.update();
     this.join();
+    this.update();
   }
 
   updateSettings(changes: Partial<CallSettings>): void {
@@ -92,10 +95,6 @@ export class WebRtcCallSession implements CallSession {
 
   // Negotiation does not wait for the devices: each track is attached when it opens.
   private join(): void {
-    this.capture.openMicrophone().then(
-      () => this.update(),
-      () => this.finish('microphoneFailed'),
-    );
     this.options.requestAccess().then(
       access => this.enterChannel(access),
       (error: unknown) => {
@@ -103,22 +102,32 @@ export class WebRtcCallSession implements CallSession {
         this.finish('joinFailed');
       },
     );
+    // Android refuses a foreground service once the app is in the background, so this cannot wait.
+    this.devices.audioSession.start(this.options.notice);
+    this.devices.audioSession.setSpeakerOn(this.settings.isSpeakerOn);
+    this.capture.openMicrophone().then(
+      () => this.update(),
+      () => this.finish('microphoneFailed'),
+    );
   }
 
   private enterChannel(access: CallAccess): void {
     if (this.finalStatus) {
+      leaveChannel(this.options.socket, access);
       return;
     }
-    this.devices.audioSession.start(this.options.notice);
-    this.devices.audioSession.setSpeakerOn(this.settings.isSpeakerOn);
-    this.iceServers = access.ice_servers;
     this.channel = new SignalingChannel(this.options.socket, access, {
       onChange: () => this.update(),
       onSignal: signal => this.media?.negotiator.handleSignal(signal),
       onReconnect: () => this.media?.restartIfStalled(),
       onRefusal: reason => this.finish(reason),
     });
+    // The first update is sent before the connection is created, so that the two overlap.
     this.update();
+    this.connectionFactory = new PeerConnectionFactory(
+      this.devices.webRtc,
+      access.ice_servers,
+    );
   }
 
   finish(status: FinalCallStatus): void {
@@ -129,12 +138,11 @@ export class WebRtcCallSession implements CallSession {
     this.media?.close();
     this.media = null;
     this.capture.release();
-    if (this.channel) {
-      this.channel.close();
-      this.devices.audioSession.stop();
-    }
+    this.connectionFactory?.close();
+    this.channel?.close();
+    this.devices.audioSession.stop();
     this.setReconnecting(false);
-    this.state.setValue(this.createState());
+    this.publishState();
   }
 
   private update(): void {
@@ -155,7 +163,14 @@ export class WebRtcCallSession implements CallSession {
       this.connectedAt ??= Date.now();
     }
     this.setReconnecting(status !== 'connected' && status !== 'waiting');
-    this.state.setValue(this.createState());
+    this.publishState();
+  }
+
+  /** An unchanged state keeps its identity, so that no render delays the negotiation. */
+  private publishState(): void {
+    this.state.setValue(
+      replaceEqualDeep(this.state.getValue(), this.createState()),
+    );
   }
 
   // An absent participant has lost only the server, so media that once connected is kept.
@@ -169,10 +184,13 @@ export class WebRtcCallSession implements CallSession {
       this.media?.close();
       this.media = null;
     }
-    if (!this.media && other?.presence === 'present') {
+    if (
+      !this.media &&
+      this.connectionFactory &&
+      other?.presence === 'present'
+    ) {
       this.media = new MediaConnection({
-        webRtc: this.devices.webRtc,
-        iceServers: this.iceServers,
+        connectionFactory: this.connectionFactory,
         isOfferer: this.options.role === 'doctor',
         remoteConnectionId: other.connection_id,
         sendSignal: signal => this.channel?.sendSignal(signal),
@@ -224,7 +242,11 @@ export class WebRtcCallSession implements CallSession {
             : MAX_BITRATES.audio,
       },
       video: {
-        track: isSuspended ? null : this.capture.videoTrack,
+        // Video that stops for an outage resumes with a key frame, not behind stale packets.
+        track:
+          isSuspended || this.media?.isInterrupted
+            ? null
+            : this.capture.videoTrack,
         maxBitrate: MAX_BITRATES.video,
       },
     };
