@@ -2,7 +2,7 @@ package call_test
 
 import (
 	"crypto/hmac"
-	"crypto/sha1" //nolint:gosec // coturn's use-auth-secret scheme is defined on HMAC-SHA1.
+	"crypto/sha1"
 	"encoding/base64"
 	"fmt"
 	"net/http"

@@ -21,7 +21,9 @@ export type DeviceSettings = Pick<
   'isMuted' | 'isCameraOff' | 'cameraFacing'
 >;
 
-const SCREEN_HEIGHT_FRACTION = 0.36;
+// The preview takes the height that the checks and the join buttons leave.
+const RESERVED_HEIGHT = 540;
+const MIN_PREVIEW_HEIGHT = 176;
 
 interface CameraPreviewProps {
   camera: CameraState;
@@ -58,7 +60,7 @@ export function CameraPreview({
       style={[
         styles.preview,
         !isDenied(permissions?.camera) && {
-          minHeight: height * SCREEN_HEIGHT_FRACTION,
+          minHeight: Math.max(MIN_PREVIEW_HEIGHT, height - RESERVED_HEIGHT),
         },
       ]}
     >

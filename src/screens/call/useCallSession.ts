@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../contexts/ApiContext';
@@ -14,7 +14,7 @@ import type {
 import { createObservable } from '../../utils/observable';
 import { useIsInBackground } from './useIsInBackground';
 
-/** Joins on mount and hangs up on unmount. It returns null on the first render only. */
+/** Joins on mount and hangs up on unmount. It returns null until the session has started. */
 export function useCallSession(
   appointmentId: string,
   role: CallOptions['role'],
@@ -53,5 +53,6 @@ export function useCallSession(
     currentSession.getValue()?.setInBackground(isInBackground);
   }, [currentSession, isInBackground]);
 
-  return useObservable(currentSession);
+  // The call's first render is large. Deferred, it yields to the join response and the signals.
+  return useDeferredValue(useObservable(currentSession));
 }
