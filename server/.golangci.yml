@@ -35,6 +35,9 @@ linters:
     rules:
       - path: _test\.go
         linters: [gosec]
+      # The order of a benchmark's requests is no secret.
+      - path: bench/
+        text: G404
 
   settings:
     exhaustive:

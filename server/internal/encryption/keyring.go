@@ -39,7 +39,7 @@ func (k *Keyring) Encrypt(column Column, rowID uuid.UUID, plaintext []byte) Ciph
 	keys := k.dataKeys.Load()
 	key := keys.byID[keys.newestID]
 	header := binary.BigEndian.AppendUint32(make([]byte, 0, keyIDSize+len(plaintext)+key.Overhead()), keys.newestID)
-	return key.Seal(header, nil, plaintext, column.buildAssociatedData(rowID))
+	return key.Seal(header, nil, plaintext, column.buildAssociatedData(rowID)) //nolint:gosec // The AEAD generates a random nonce.
 }
 
 // Decrypt reverses Encrypt. It fails if ciphertext was modified or belongs to another cell.

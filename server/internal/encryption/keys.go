@@ -122,7 +122,7 @@ func (k *Keyring) generateDataKey(id uint32, now time.Time) keyRow {
 }
 
 func (k *Keyring) wrapDataKey(id uint32, dataKey []byte) []byte {
-	return k.masterKeys[0].Seal(nil, nil, dataKey, buildKeyAssociatedData(id))
+	return k.masterKeys[0].Seal(nil, nil, dataKey, buildKeyAssociatedData(id)) //nolint:gosec // The AEAD generates a random nonce.
 }
 
 func (k *Keyring) unwrapDataKey(row keyRow) ([]byte, error) {
