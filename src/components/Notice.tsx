@@ -76,6 +76,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   lines: { flex: 1 },
-  action: { justifyContent: 'center', marginBottom: -spacing.sm },
+  action: {
+    justifyContent: 'center',
+    marginBottom: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

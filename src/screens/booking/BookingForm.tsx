@@ -2,9 +2,9 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Divider } from '../../components/Divider';
@@ -12,6 +12,7 @@ import { DoctorSummary } from '../../components/DoctorSummary';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { applyFieldErrors } from '../../components/form/applyFieldErrors';
 import { TextField } from '../../components/form/TextField';
+import { IconButton } from '../../components/IconButton';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
 import { QueryState, type QueryResult } from '../../components/QueryState';
@@ -23,6 +24,7 @@ import { isApiError } from '../../services/api/apiError';
 import { useBookAppointment } from '../../services/api/appointments';
 import type { Schemas } from '../../services/api/types';
 import { useIdempotencyKey } from '../../services/api/useIdempotencyKey';
+import { spacing } from '../../styles/tokens';
 import { isTooCloseToChange } from '../../utils/appointment';
 import { createOptionalTextSchema } from '../../utils/schemas';
 import { MINUTE_MS } from '../../utils/time';
@@ -135,6 +137,16 @@ export function BookingForm({
           label={t('when')}
           value={formatDateTime(startsAt, now)}
           isEmphasized
+          trailing={
+            <IconButton
+              icon="create-outline"
+              iconSize={20}
+              label={t('changeTime')}
+              isDisabled={booking.isPending}
+              onPress={openSlotSheet}
+              style={styles.changeTime}
+            />
+          }
         />
         <InfoRow
           icon="videocam-outline"
@@ -147,13 +159,6 @@ export function BookingForm({
           value={formatMoney(doctor.fee_egp)}
           valueColor="primary"
           isEmphasized
-        />
-        <Button
-          variant="outline"
-          size="compact"
-          label={t('changeTime')}
-          isDisabled={booking.isPending}
-          onPress={openSlotSheet}
         />
       </Card>
       {isTooCloseToChange(startsAt, now) && (
@@ -197,3 +202,8 @@ export function BookingForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the row's height while the touch target stays full size.
+  changeTime: { margin: -spacing.sm },
+});
