@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { SearchBar } from '../../components/SearchBar';
+import { useSearchText } from '../../components/useSearchText';
 
 interface DoctorSearchBarProps {
   filterCount: number;
@@ -10,9 +11,6 @@ interface DoctorSearchBarProps {
   onOpenFilters: () => void;
 }
 
-const DEBOUNCE_MS = 300;
-const MAX_QUERY_LENGTH = 100;
-
 /** Holds the typed text itself, so a keystroke re-renders nothing in the list. */
 export function DoctorSearchBar({
   filterCount,
@@ -20,19 +18,14 @@ export function DoctorSearchBar({
   onOpenFilters,
 }: DoctorSearchBarProps): ReactElement {
   const { t } = useTranslation('doctors');
-  const [text, setText] = useState('');
+  const { query, inputProps } = useSearchText();
 
-  useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [onSearch, text]);
+  useEffect(() => onSearch(query), [onSearch, query]);
 
   return (
     <SearchBar
-      value={text}
-      onChangeText={setText}
+      {...inputProps}
       placeholder={t('list.searchPlaceholder')}
-      maxLength={MAX_QUERY_LENGTH}
       trailing={
         <IconButton
           icon="options-outline"
