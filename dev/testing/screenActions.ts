@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits for the first control with this role and accessible name to be enabled, and presses it. */
 export async function pressControl(
@@ -14,4 +14,16 @@ export async function pressControl(
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+export function openTab(name: string | RegExp): Promise<void> {
+  return pressControl('tab', name);
+}
+
+/** Replaces the text of the field labelled `label`, as a paste does. */
+export async function fillField(
+  label: string | RegExp,
+  text: string,
+): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -6,7 +6,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/testing/createFakeServices';
-import { pressButton } from '../../dev/testing/userActions';
+import { pressButton } from '../../dev/testing/screenActions';
 import { LocaleProvider } from '../contexts/LocaleProvider';
 import { ServicesContext } from '../contexts/ServicesContext';
 import { ErrorBoundary } from './ErrorBoundary';

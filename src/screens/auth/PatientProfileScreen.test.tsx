@@ -10,7 +10,7 @@ import {
   fillField,
   openTab,
   pressButton,
-} from '../../../dev/testing/userActions';
+} from '../../../dev/testing/screenActions';
 import {
   createDoctor,
   createPatient,

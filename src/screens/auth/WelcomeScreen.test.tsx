@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { openTab, pressButton } from '../../../dev/testing/userActions';
+import { openTab, pressButton } from '../../../dev/testing/screenActions';
 import {
   createPatient,
   createStaff,

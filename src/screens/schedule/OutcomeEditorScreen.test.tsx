@@ -13,7 +13,7 @@ import {
   fillField,
   openTab,
   pressButton,
-} from '../../../dev/testing/userActions';
+} from '../../../dev/testing/screenActions';
 import type { Schemas } from '../../services/api/types';
 
 const server = setUpTestServer();

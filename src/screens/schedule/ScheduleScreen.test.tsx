@@ -8,7 +8,7 @@ import {
 } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { openTab, pressButton } from '../../../dev/testing/userActions';
+import { openTab, pressButton } from '../../../dev/testing/screenActions';
 import { createDoctor } from '../../../dev/testing/users';
 
 const server = setUpTestServer();

@@ -7,7 +7,7 @@ import {
   fillField,
   openTab,
   pressButton,
-} from '../../../dev/testing/userActions';
+} from '../../../dev/testing/screenActions';
 import {
   createPatient,
   createStaff,

@@ -11,7 +11,7 @@ import {
 import { renderApp } from '../../../dev/testing/renderApp';
 import { waitUntilStored } from '../../../dev/testing/storedData';
 import { setUpTestServer } from '../../../dev/testing/testServer';
-import { openTab, pressButton } from '../../../dev/testing/userActions';
+import { openTab, pressButton } from '../../../dev/testing/screenActions';
 import { createPatient } from '../../../dev/testing/users';
 import { OFFLINE_CACHE_KEY } from './offlineCache';
 

@@ -16,7 +16,7 @@ import {
   fillField,
   openTab,
   pressButton,
-} from '../../../dev/testing/userActions';
+} from '../../../dev/testing/screenActions';
 import { createPatient, type TestUser } from '../../../dev/testing/users';
 import { fetchTestCredential } from '../../../dev/testLogins/testIdentity';
 import { createApiClient, type ApiClient } from '../api/client';
