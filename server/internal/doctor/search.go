@@ -3,6 +3,7 @@ package doctor
 import (
 	"slices"
 	"strings"
+	"sync"
 	"unicode"
 	"unicode/utf8"
 
@@ -69,7 +70,7 @@ func BuildSearchCondition(tx *database.Tx, query string) (clause.Expr, error) {
 	}
 	searchTexts := make([]string, len(specialties))
 	for index, specialty := range specialties {
-		searchTexts[index] = BuildSearchText(specialty.NameAr, specialty.NameEn, specialty.SearchWords)
+		searchTexts[index] = specialty.getSearchText()
 	}
 	for termIndex, term := range terms {
 		// Arabic joins the conjunction و to the next word, as in "نسا وولادة".
@@ -87,6 +88,19 @@ func BuildSearchCondition(tx *database.Tx, query string) (clause.Expr, error) {
 		condition.Vars = append(condition.Vars, "% "+term+"%", specialtyIDs)
 	}
 	return condition, nil
+}
+
+// searchTextBySpecialty memoizes getSearchText: normalizing every specialty takes longer than the search.
+var searchTextBySpecialty sync.Map
+
+func (s Specialty) getSearchText() string {
+	cached, _ := searchTextBySpecialty.Load(s)
+	searchText, isCached := cached.(string)
+	if !isCached {
+		searchText = BuildSearchText(s.NameAr, s.NameEn, s.SearchWords)
+		searchTextBySpecialty.Store(s, searchText)
+	}
+	return searchText
 }
 
 // splitWords lowercases text, removes diacritics and splits it at anything but

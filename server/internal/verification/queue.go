@@ -94,12 +94,16 @@ func describeForStaff(tx *database.Tx, rows []doctor.Doctor) ([]api.StaffDoctor,
 	if err != nil {
 		return nil, err
 	}
+	doctorIDs := make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		doctorIDs[index] = row.UserID
+	}
+	upcomingCounts, err := booking.CountUpcomingAppointmentsByDoctor(tx, doctorIDs)
+	if err != nil {
+		return nil, err
+	}
 	items := make([]api.StaffDoctor, len(rows))
 	for index, row := range rows {
-		upcomingCount, err := booking.CountUpcomingAppointments(tx, row.UserID)
-		if err != nil {
-			return nil, err
-		}
 		specialtyIndex := slices.IndexFunc(specialties, func(specialty doctor.Specialty) bool { return specialty.ID == row.SpecialtyID })
 		items[index] = api.StaffDoctor{
 			Doctor:                   row.ToAPI(specialties[specialtyIndex]),
@@ -109,7 +113,7 @@ func describeForStaff(tx *database.Tx, rows []doctor.Doctor) ([]api.StaffDoctor,
 			RejectReason:             row.RejectReason,
 			IsRevoked:                row.IsRevoked,
 			DuplicateDoctors:         selectDuplicates(holders, row),
-			UpcomingAppointmentCount: upcomingCount,
+			UpcomingAppointmentCount: upcomingCounts[row.UserID],
 		}
 	}
 	return items, nil
