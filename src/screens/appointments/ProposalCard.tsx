@@ -60,50 +60,53 @@ export function ProposalCard({
       },
     );
 
+  // The notice comes first, so it stays mounted and is announced once when the proposal closes.
   return (
-    <Card isHighlighted>
-      <Text role="heading" variant="heading">
-        {t('proposal.title')}
-      </Text>
-      <View style={[styles.comparison, !isStacked && styles.sideBySide]}>
-        <ComparedDoctor
-          label={t('proposal.current')}
-          doctor={appointment.doctor}
-        />
-        <View style={styles.arrow}>
-          <Icon name={isStacked ? 'arrow-down' : 'arrow-forward'} size={18} />
-        </View>
-        <ComparedDoctor
-          label={t('proposal.proposed')}
-          doctor={proposedDoctor}
-          isProposed
-        />
-      </View>
-      <Text variant="bodySmall" color="textMuted">
-        {t('proposal.message', {
-          doctor: doctorName,
-          context: proposedDoctor.sex,
-        })}
-      </Text>
+    <>
       <ErrorNotice error={mutation.error} />
-      <ButtonRow>
-        <Button
-          label={t('proposal.accept')}
-          size="compact"
-          isLoading={pendingAnswer === 'accept'}
-          isDisabled={!isOnline || mutation.isPending}
-          onPress={() => sendAnswer('accept')}
-        />
-        <Button
-          label={t('proposal.decline')}
-          variant="outline"
-          size="compact"
-          isLoading={pendingAnswer === 'decline'}
-          isDisabled={!isOnline || mutation.isPending}
-          onPress={() => sendAnswer('decline')}
-        />
-      </ButtonRow>
-    </Card>
+      <Card isHighlighted>
+        <Text role="heading" variant="heading">
+          {t('proposal.title')}
+        </Text>
+        <View style={[styles.comparison, !isStacked && styles.sideBySide]}>
+          <ComparedDoctor
+            label={t('proposal.current')}
+            doctor={appointment.doctor}
+          />
+          <View style={styles.arrow}>
+            <Icon name={isStacked ? 'arrow-down' : 'arrow-forward'} size={18} />
+          </View>
+          <ComparedDoctor
+            label={t('proposal.proposed')}
+            doctor={proposedDoctor}
+            isProposed
+          />
+        </View>
+        <Text variant="bodySmall" color="textMuted">
+          {t('proposal.message', {
+            doctor: doctorName,
+            context: proposedDoctor.sex,
+          })}
+        </Text>
+        <ButtonRow>
+          <Button
+            label={t('proposal.accept')}
+            size="compact"
+            isLoading={pendingAnswer === 'accept'}
+            isDisabled={!isOnline || mutation.isPending}
+            onPress={() => sendAnswer('accept')}
+          />
+          <Button
+            label={t('proposal.decline')}
+            variant="outline"
+            size="compact"
+            isLoading={pendingAnswer === 'decline'}
+            isDisabled={!isOnline || mutation.isPending}
+            onPress={() => sendAnswer('decline')}
+          />
+        </ButtonRow>
+      </Card>
+    </>
   );
 }
 
