@@ -127,7 +127,8 @@ test('setup returns to the chosen slot', async () => {
 
   await pressButton('Save and continue');
 
-  expect(await screen.findByText('Confirm booking')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Confirm and hold this time' });
+  expect(screen.getByText('Confirm booking')).toBeOnTheScreen();
   expect(screen.getByText(/2:30\sPM/)).toBeOnTheScreen();
 });
 
