@@ -208,3 +208,16 @@ test('leads to the appointments when too many are unconfirmed', async () => {
 
   expect(await screen.findAllByText('Payment due')).toHaveLength(3);
 });
+
+test('confirms a booking with a haptic', async () => {
+  await createDoctor(server);
+  const { haptics } = await renderApp(server, {
+    user: await createPatient(server),
+  });
+  await pressButton(/2:00.PM/);
+
+  await pressButton(CONFIRM);
+
+  await screen.findByText('Send the transfer');
+  expect(haptics.triggerFeedback).toHaveBeenCalledWith('success');
+});

@@ -100,3 +100,14 @@ test('a thread that is deleted while it is not on screen leaves the cache', asyn
   await screen.findByRole('button', { name: 'Back' });
   expect(screen.queryByText('Get well soon')).not.toBeOnTheScreen();
 });
+
+test('the tab counts a message that arrives on another tab', async () => {
+  const { patient, doctor, threadId } = await createThread(server);
+  await renderApp(server, { user: doctor });
+
+  await act(() => sendMessages(server, patient, threadId, ['Hello']));
+
+  expect(
+    await screen.findByRole('tab', { name: 'Messages, 1 unread' }),
+  ).toBeOnTheScreen();
+});

@@ -165,3 +165,16 @@ test('the doctor marks a no-show after waiting 15 minutes', async () => {
   await screen.findByText('The patient didn’t join this visit.');
   expect(await getStatus(visit)).toBe('no_show');
 });
+
+test('shows that a patient is waiting, without a refresh', async () => {
+  const { patient, doctor, appointment } = await createVisit(server);
+  await server.setClock(appointment.starts_at);
+  await renderApp(server, { user: doctor });
+  await screen.findByText('Omar Fathy');
+
+  await patient.api.post('/appointments/{id}/join', {
+    path: { id: appointment.id },
+  });
+
+  expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+});
