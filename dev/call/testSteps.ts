@@ -1,12 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-/** Presses the button on the topmost screen. */
-export async function pressButton(name: string): Promise<void> {
-  await userEvent.press(
-    await screen.findByRole('button', { name, disabled: false }),
-  );
-}
+import { pressButton } from '../testing/screenActions';
 
 /** Opens the pre-call check of the one visit that can be joined now. */
 export async function openPreCall(role: 'patient' | 'doctor'): Promise<void> {

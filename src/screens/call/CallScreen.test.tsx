@@ -1,16 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import {
-  openPreCall,
-  pressButton,
-  setAppState,
-} from '../../../dev/call/testSteps';
+import { openPreCall, setAppState } from '../../../dev/call/testSteps';
 import { createVisit, type TestVisit } from '../../../dev/testing/appointments';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
 import { ApiError } from '../../services/api/apiError';
+import { MINUTE_MS } from '../../utils/time';
 
 const server = setUpTestServer();
 let visit: TestVisit;
@@ -72,6 +70,33 @@ test('starts the call when the doctor joins the waiting patient', async () => {
   await act(() => call.joinOtherSide());
 
   expect(await screen.findByTestId('remote-video')).toBeOnTheScreen();
+});
+
+test('flips to the back camera', async () => {
+  const { call } = await renderConnectedCall();
+
+  await pressButton('Flip camera');
+
+  await waitFor(() =>
+    expect(
+      [...call.local.webRtc.openStreams].map(stream => stream.id).sort(),
+    ).toEqual(['environment', 'microphone']),
+  );
+});
+
+test('shows the time since the call connected', async () => {
+  await renderConnectedCall();
+  const laterTime = Date.now() + 10 * MINUTE_MS;
+
+  const getNow = jest.spyOn(Date, 'now').mockReturnValue(laterTime);
+
+  try {
+    expect(
+      await screen.findByRole('timer', { name: /^Call length 10:\d\d$/ }),
+    ).toBeOnTheScreen();
+  } finally {
+    getNow.mockRestore();
+  }
 });
 
 test('shows a paused camera instead of a frozen frame', async () => {

@@ -1,12 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  openPreCall,
-  pressButton,
-  setAppState,
-} from '../../../dev/call/testSteps';
+import { openPreCall, setAppState } from '../../../dev/call/testSteps';
 import { createVisit, type TestVisit } from '../../../dev/testing/appointments';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
 import type { Permission } from '../../services/device/permissions';
 
