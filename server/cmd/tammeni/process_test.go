@@ -43,6 +43,8 @@ func newDeployment(t *testing.T, databaseURL string) deployment {
 	created, err := serverprocess.NewDeployment(binaryPath, databaseURL, t.TempDir())
 	require.NoError(t, err)
 	created.Environment["HTTPS_PROXY"] = proxy.URL
+	// Parallel tests share PostgreSQL's default of 100 connections.
+	created.Environment["DATABASE_POOL_SIZE"] = "4"
 	return deployment{created}
 }
 
