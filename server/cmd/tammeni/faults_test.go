@@ -5,6 +5,7 @@ package main_test
 import (
 	"bytes"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -86,4 +87,21 @@ func TestIntegrationJobsRunAgainAfterAPostgresCrash(t *testing.T) {
 
 	patient.Delete("/me").RequireStatus(http.StatusNoContent)
 	c.WaitUntil("the job deletes the image", func() bool { return !c.s3.hasObject(path) })
+}
+
+func TestIntegrationBackupRestoresIntoAnEmptyDatabase(t *testing.T) {
+	postgres := startPostgres(t)
+	c := newClusterOn(t, postgres)
+	patient := c.NewPatient().WithURL(c.startNode(t))
+	expected := patient.BookConfirmed(c.NewBookableDoctor(), c.getSlotStart())
+	postgres.run(t, "pg_dump", "--format=custom", "--file=tammeni.dump", postgres.url)
+	postgres.run(t, "createdb", "--maintenance-db="+postgres.url, "restored")
+	restoredURL := strings.Replace(postgres.url, "/postgres?", "/restored?", 1)
+
+	postgres.run(t, "pg_restore", "--no-owner", "--exit-on-error", "--dbname="+restoredURL, "tammeni.dump")
+
+	c.deployment.Environment["DATABASE_URL"] = restoredURL
+	patient = patient.WithURL(c.startNode(t))
+	assert.Equal(t, expected, patient.GetAppointment(expected.ID))
+	patient.Get("/payments/" + expected.Payment.ID.String() + "/proof").RequireStatus(http.StatusOK)
 }

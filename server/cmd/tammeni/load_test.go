@@ -130,6 +130,9 @@ func (l *mixedLoad) stopAndVerify(allowedFailures ...string) {
 	assert.ElementsMatch(l.t, paymentIDs, listColumn[uuid.UUID](l, "payments", "id"), "payments")
 	assert.ElementsMatch(l.t, paymentIDs, listColumn[uuid.UUID](l, "refunds", "payment_id"), "refunds")
 	assert.ElementsMatch(l.t, clientMessageIDs, listColumn[string](l, "messages", "client_message_id"), "messages")
+	for _, proofPath := range listColumn[string](l, "payments", "proof_path") {
+		assert.True(l.t, l.s3.hasObject(proofPath), "the image store lacks %s", proofPath)
+	}
 	for failure := range l.failureCounts {
 		assert.Contains(l.t, allowedFailures, failure)
 	}

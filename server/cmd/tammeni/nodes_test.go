@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/servertest"
@@ -138,10 +139,22 @@ func TestIntegrationPeriodicJobsTakeEffectOnceOnTwoNodes(t *testing.T) {
 	unpaidPatient.Book(c.NewBookableDoctor(), c.getSlotStart())
 	paidPatient.BookConfirmed(c.NewBookableDoctor(), c.getSlotStart())
 	paidPatient.UploadImage(api.UploadPurposeMessageAttachment)
-
+	// Only the elected node schedules the jobs. The lock holds its run back until a second run competes with it.
+	lock := c.Autocommit().Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("LOCK TABLE doctors, uploads IN EXCLUSIVE MODE").Error)
+	c.Clock.Set(time.Now())
 	c.startNode(t)
 	c.startNode(t)
+	var secondRun errgroup.Group
+	secondRun.Go(func() error { return c.DB.RunPeriodicJobs(t.Context()) })
+	c.WaitUntil("the elected node's run has started", func() bool {
+		return c.countRowsWhere(t, "river_job", "kind = 'periodic' AND state = 'running'") > 0
+	})
 
+	require.NoError(t, lock.Rollback().Error)
+
+	require.NoError(t, secondRun.Wait())
 	c.waitForPeriodicJobs(t)
 	assert.Equal(t, 1, c.countRowsWhere(t, "notifications", "kind = 'hold_expired'"))
 	assert.Equal(t, 1, c.countRowsWhere(t, "notifications", "kind = 'refund_due'"))
@@ -156,12 +169,11 @@ func TestIntegrationAnotherNodeTakesOverThePeriodicJobs(t *testing.T) {
 	c.waitForPeriodicJobs(t)
 	leader.Kill()
 	c.Clock.Set(time.Now().AddDate(0, 0, -10))
-	patient := c.NewPatient()
-	hold := patient.Book(c.NewBookableDoctor(), c.getSlotStart())
+	c.NewPatient().Book(c.NewBookableDoctor(), c.getSlotStart())
 
 	c.startNode(t)
 
-	c.WaitUntil("the hold expires", func() bool { return patient.GetAppointment(hold.ID).Status == api.AppointmentStatusExpired })
+	c.WaitUntil("the hold expires", func() bool { return c.countRowsWhere(t, "appointments", "status = 'expired'") == 1 })
 }
 
 // waitForPeriodicJobs waits until the first run, which enqueues every periodic job at once, has ended.

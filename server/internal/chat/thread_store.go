@@ -63,7 +63,8 @@ type threadCursor struct {
 }
 
 // createMissingThreads inserts a thread for each booked pair of userID that has none. It locks both
-// users, so an account that is being deleted gets no new thread.
+// users, so an account that is being deleted gets no new thread. With NOT EXISTS in place of IS NULL,
+// PostgreSQL expects many missing threads and can scan all users.
 func createMissingThreads(tx *database.Tx, userID uuid.UUID) error {
 	err := tx.Exec(`
 		INSERT INTO threads (patient_id, doctor_id, last_activity_at)
@@ -76,8 +77,7 @@ func createMissingThreads(tx *database.Tx, userID uuid.UUID) error {
 			SELECT patient_id, doctor_id FROM booked_pairs WHERE doctor_id = @user) AS pair
 		JOIN users AS patient ON patient.id = pair.patient_id AND patient.deleted_at IS NULL
 		JOIN users AS doctor ON doctor.id = pair.doctor_id AND doctor.deleted_at IS NULL
-		WHERE NOT EXISTS (
-			SELECT FROM threads WHERE patient_id = pair.patient_id AND doctor_id = pair.doctor_id)
+		WHERE (SELECT id FROM threads WHERE patient_id = pair.patient_id AND doctor_id = pair.doctor_id) IS NULL
 		ORDER BY pair.patient_id, pair.doctor_id
 		FOR SHARE OF patient, doctor
 		ON CONFLICT DO NOTHING`,
