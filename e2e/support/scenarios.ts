@@ -70,6 +70,7 @@ async function captureState(page: Page, state: State): Promise<void> {
       await waitForFrames(page, SETTLE_FRAME_COUNT);
       const variant = `${locale}-${colorScheme}-${viewport.width}`;
       await page.screenshot({
+        animations: 'disabled',
         path: path.join(
           SCREENSHOT_DIRECTORY,
           area,

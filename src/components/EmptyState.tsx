@@ -7,6 +7,10 @@ import {
   type IllustrationName,
 } from './illustrations/Illustration';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
+
+/** Keeps the message and its action above the tab bar on a small phone. */
+const SHORT_WINDOW_ILLUSTRATION_WIDTH = 120;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -21,9 +25,13 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      <Illustration
+        name={illustration}
+        width={isShortWindow ? SHORT_WINDOW_ILLUSTRATION_WIDTH : undefined}
+      />
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

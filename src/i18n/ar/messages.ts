@@ -21,7 +21,7 @@ export const messages = {
   unreadCount_other: '{{count, number}} رسالة جديدة',
   openUntil: 'متاحة حتى {{day}}',
   closedLabel: 'مغلقة',
-  emergency: 'قد يتأخر الرد. في الطوارئ اتصل بالإسعاف ١٢٣.',
+  emergency: 'قد يتأخر الرد. في الطوارئ اتصل بالإسعاف ١٢٣ فورًا.',
   offline: 'لا يوجد اتصال. ما كتبته محفوظ، ويمكنك إرساله عندما يعود.',
   reconnecting: 'انقطع الاتصال. سنرسل رسائلك بمجرد أن يعود.',
   start: {

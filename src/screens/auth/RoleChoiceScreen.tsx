@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../routes/types';
 import { useUpdateUser } from '../../services/api/account';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 
 type Role = Schemas['Role'];
 

@@ -11,7 +11,7 @@ import { useChangeLocale } from '../../contexts/LocaleProvider';
 import { useLocale } from '../../i18n/locale';
 import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 
 const RING_DIAMETERS = [240, 380, 520];
 const COMPACT_LOGO_SIZE = 48;
