@@ -78,6 +78,7 @@ export const ThreadCard = memo(function ThreadCard({
           <Text
             variant={isUnread ? 'captionBold' : 'caption'}
             color={isUnread ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={1.2}
           >
             {timeLabel}
           </Text>

@@ -56,7 +56,9 @@ export function QueueTiles({
               )}
             </View>
             <View>
-              <Text variant="heading">{title}</Text>
+              <Text variant="heading" maxFontSizeMultiplier={1.5}>
+                {title}
+              </Text>
               <Text variant="caption" color="textMuted">
                 {itemCount > 0
                   ? t(`queues.${name}.description`)
