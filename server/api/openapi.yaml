@@ -1213,9 +1213,16 @@ paths:
       operationId: markRefundSent
       tags: [refunds]
       description: >-
-        Records that the money was sent to the destination.
+        Records that the money was sent.
       parameters:
         - $ref: '#/components/parameters/Id'
+      requestBody:
+        description: >-
+          The destination that staff transferred to, which the patient may have replaced since.
+          Without a body, the refund records no destination.
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefundDestination' }
       responses:
         '200':
           description: OK

@@ -136,37 +136,28 @@ func (s *Store) OpenRefund(tx *database.Tx, payment Payment, staffID uuid.UUID, 
 	return refund, nil
 }
 
-// MarkRefundSent records that the refund went to the patient's saved destination.
-// It returns already_refunded or refund_destination_required.
-func (s *Store) MarkRefundSent(tx *database.Tx, refund Refund, staffID uuid.UUID) error {
-	alreadySent := apperror.New(api.ErrorCodeAlreadyRefunded, "refund %s is already sent", refund.ID)
-	if refund.Status == api.RefundStatusSent {
-		return alreadySent
+// MarkRefundSent records that the refund went to destination, which is nil if it is
+// unknown. It returns already_refunded unless the refund is due.
+func (s *Store) MarkRefundSent(tx *database.Tx, id, staffID uuid.UUID, destination *api.RefundDestination) error {
+	sent := Refund{Status: api.RefundStatusSent, SentBy: &staffID, SentAt: &tx.Now}
+	if destination != nil {
+		var err error
+		if sent.Destination, err = s.keyring.EncryptJSON(sentDestinationColumn, id, destination); err != nil {
+			return err
+		}
 	}
-	destination, err := s.FindDestination(tx, refund.PatientID)
-	if err != nil {
-		return err
-	}
-	if destination == nil {
-		return apperror.New(api.ErrorCodeRefundDestinationRequired, "the patient of refund %s has saved no destination", refund.ID)
-	}
-	encrypted, err := s.keyring.EncryptJSON(sentDestinationColumn, refund.ID, destination)
-	if err != nil {
-		return err
-	}
-	result := tx.Where("id = ? AND status = 'due'", refund.ID).
-		Updates(&Refund{Status: api.RefundStatusSent, Destination: encrypted, SentBy: &staffID, SentAt: &tx.Now})
+	result := tx.Where("id = ? AND status = 'due'", id).Updates(&sent)
 	if result.Error != nil {
-		return fmt.Errorf("mark refund %s as sent: %w", refund.ID, result.Error)
+		return fmt.Errorf("mark refund %s as sent: %w", id, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return alreadySent
+		return apperror.New(api.ErrorCodeAlreadyRefunded, "refund %s is already sent", id)
 	}
 	return nil
 }
 
 // DescribeRefunds returns refunds in the API's type, decrypted. A due refund shows
-// the patient's current destination, and a sent one shows where it went.
+// the patient's current destination, and a sent one shows where it went, if that is known.
 func (s *Store) DescribeRefunds(tx *database.Tx, refunds []Refund) ([]api.Refund, error) {
 	patientIDs := make([]uuid.UUID, len(refunds))
 	for index, refund := range refunds {

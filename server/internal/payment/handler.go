@@ -125,6 +125,6 @@ func (h *Handler) MarkRefundSent(ctx context.Context, request api.MarkRefundSent
 	if err != nil {
 		return nil, err
 	}
-	refund, err := h.service.MarkRefundSent(ctx, request.ID, principal.UserID)
+	refund, err := h.service.MarkRefundSent(ctx, request.ID, principal.UserID, request.Body)
 	return api.MarkRefundSent200JSONResponse(refund), err
 }

@@ -21,15 +21,19 @@ const (
 
 // SaveDestination sets where the patient's due and later refunds are sent, and returns it normalized.
 func (s *Service) SaveDestination(ctx context.Context, patientID uuid.UUID, destination api.RefundDestination) (api.RefundDestination, error) {
-	address, err := normalizeAccount("address", destination.Method, destination.Address)
+	destination, err := normalizeDestination(destination)
 	if err != nil {
 		return api.RefundDestination{}, err
 	}
-	destination.Address = address
 	return destination, s.db.Transaction(ctx, func(tx *database.Tx) error {
 		s.bookings.PublishChange(tx, patientID)
 		return s.ledger.SaveDestination(tx, patientID, destination)
 	})
+}
+
+func normalizeDestination(destination api.RefundDestination) (api.RefundDestination, error) {
+	address, err := normalizeAccount("address", destination.Method, destination.Address)
+	return api.RefundDestination{Method: destination.Method, Address: address}, err
 }
 
 // ListDueRefunds returns a page of the refunds that wait to be sent, oldest first.
@@ -106,16 +110,28 @@ func (s *Service) checkCanReceiveRefund(tx *database.Tx, patientID uuid.UUID) er
 	if err != nil || patient.DeletedAt == nil {
 		return err
 	}
+	return s.checkHasDestination(tx, patientID)
+}
+
+func (s *Service) checkHasDestination(tx *database.Tx, patientID uuid.UUID) error {
 	destination, err := s.ledger.FindDestination(tx, patientID)
 	if err != nil || destination != nil {
 		return err
 	}
-	return apperror.New(api.ErrorCodeRefundDestinationRequired, "patient %s is deleted and has no refund destination", patientID)
+	return apperror.New(api.ErrorCodeRefundDestinationRequired, "patient %s has no refund destination", patientID)
 }
 
-// MarkRefundSent records that staff sent the money. The second of two gets
-// already_refunded, and a deferred refund gets stale_state.
-func (s *Service) MarkRefundSent(ctx context.Context, id, staffID uuid.UUID) (api.StaffRefund, error) {
+// MarkRefundSent records that staff sent the money to destination, or to an unknown one if
+// it is nil. The saved destination is never assumed, since the patient may have replaced it after
+// the transfer. The second of two calls gets already_refunded, and a deferred refund gets stale_state.
+func (s *Service) MarkRefundSent(ctx context.Context, id, staffID uuid.UUID, destination *api.RefundDestination) (api.StaffRefund, error) {
+	if destination != nil {
+		normalized, err := normalizeDestination(*destination)
+		if err != nil {
+			return api.StaffRefund{}, err
+		}
+		destination = &normalized
+	}
 	err := s.db.Transaction(ctx, func(tx *database.Tx) error {
 		refund, err := s.ledger.GetRefund(tx, id)
 		if err != nil {
@@ -132,7 +148,11 @@ func (s *Service) MarkRefundSent(ctx context.Context, id, staffID uuid.UUID) (ap
 		if _, err := s.lockForStaff(tx, refund.AppointmentID, staffID); err != nil {
 			return err
 		}
-		if err := s.ledger.MarkRefundSent(tx, refund, staffID); err != nil {
+		if err := s.ledger.MarkRefundSent(tx, id, staffID, destination); err != nil {
+			return err
+		}
+		// This follows the update, so that a sent refund whose destination is erased gets already_refunded.
+		if err := s.checkHasDestination(tx, refund.PatientID); err != nil {
 			return err
 		}
 		return s.announceRefund(tx, refund, staffID, actionSendRefund, api.NotificationKindRefundSent)

@@ -12,7 +12,10 @@ import (
 	"tammeni.app/server/internal/servertest"
 )
 
-var walletDestination = api.RefundDestination{Method: api.TransferMethodWallet, Address: "+201112345678"}
+var (
+	walletDestination   = api.RefundDestination{Method: api.TransferMethodWallet, Address: "+201112345678"}
+	instaPayDestination = api.RefundDestination{Method: api.TransferMethodInstapay, Address: "new@instapay"}
+)
 
 // flagRefund pays for the appointment and cancels it.
 func (f fixture) flagRefund() api.Refund {
@@ -38,7 +41,12 @@ func postRefund(staff *servertest.Client, payment api.Payment, amountEGP int) *s
 }
 
 func markSent(staff *servertest.Client, refund api.Refund) *servertest.Response {
-	return staff.Post("/staff/refunds/"+refund.ID.String()+"/mark-sent", nil)
+	return markSentTo(staff, refund, walletDestination)
+}
+
+// markSentTo sends no body for a nil destination.
+func markSentTo(staff *servertest.Client, refund api.Refund, destination any) *servertest.Response {
+	return staff.Post("/staff/refunds/"+refund.ID.String()+"/mark-sent", destination)
 }
 
 func TestRefundQueueIsOldestFirstAcrossPages(t *testing.T) {
@@ -84,6 +92,14 @@ func TestPatientSeesThatTheRefundWasSent(t *testing.T) {
 	markSent(f.staff, f.flagRefund()).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, api.RefundStatusSent, f.reload().Refund.Status)
+}
+
+func TestPatientIsNotifiedOfASentRefund(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+
+	markSent(f.staff, f.flagRefund()).RequireStatus(http.StatusOK)
+
 	assert.Contains(t, f.ListPushedKinds(f.patient), api.NotificationKindRefundSent)
 }
 
@@ -101,9 +117,38 @@ func TestSentRefundKeepsItsDestination(t *testing.T) {
 	f.saveDestination(walletDestination)
 	markSent(f.staff, f.flagRefund()).RequireStatus(http.StatusOK)
 
-	f.saveDestination(api.RefundDestination{Method: api.TransferMethodInstapay, Address: "new@instapay"})
+	f.saveDestination(instaPayDestination)
 
 	assert.Equal(t, &walletDestination, f.reload().Refund.Destination)
+}
+
+func TestRefundRecordsTheTransfersDestinationAfterThePatientReplacedIt(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+	displayed := f.getRefund(f.flagRefund())
+	f.saveDestination(instaPayDestination)
+
+	markSentTo(f.staff, displayed, displayed.Destination).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, &walletDestination, f.reload().Refund.Destination)
+}
+
+func TestRefundSentWithoutABodyRecordsNoDestination(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+
+	markSentTo(f.staff, f.flagRefund(), nil).RequireStatus(http.StatusOK)
+
+	assert.Nil(t, f.reload().Refund.Destination)
+}
+
+func TestRefundCannotBeSentToAnInvalidWalletNumber(t *testing.T) {
+	f := newFixture(t)
+	f.saveDestination(walletDestination)
+
+	response := markSentTo(f.staff, f.flagRefund(), api.RefundDestination{Method: api.TransferMethodWallet, Address: "123"})
+
+	response.RequireFieldError("address", api.FieldErrorCodeInvalidPhone)
 }
 
 func TestTwoStaffSendOneRefundAtOnce(t *testing.T) {

@@ -214,10 +214,17 @@ export const staff = {
     deferred: 'لا تحوّل المبلغ الآن',
     deferredMessage:
       'الكشف ما زال محجوزًا، وإلغاؤه يزيد هذا المبلغ. سيظهر في قائمة رد المبالغ عندما ينتهي الموعد.',
+    destinationChanged: 'غيّر المريض الحساب',
+    destinationChangedMessage:
+      'إذا كنت حوّلت المبلغ فلا تحوّله مرة أخرى. سجّل التحويل واختر الحساب الذي حوّلت إليه.',
     waitingForDestination: 'في انتظار المريض',
     markSent: 'تسجيل التحويل',
     confirmTitle: 'هل حوّلت {{amount}}؟',
     confirmMessage: 'سنبلغ المريض بتحويل المبلغ، ولا يمكن التراجع بعدها.',
+    sentTo: 'إلى أي حساب حوّلته؟',
+    unlistedDestination: 'حساب سابق',
+    unlistedDestinationHint:
+      'سيُسجَّل التحويل بدون حساب. اتصل بالمريض وأخبره أين وصل المبلغ.',
     confirm: 'نعم، حوّلته',
     marked: 'تم تسجيل التحويل',
     sentAt: 'تم التحويل {{time}}',

@@ -212,11 +212,18 @@ export const staff = {
     deferred: 'Don’t send it yet',
     deferredMessage:
       'The visit is still booked, and a cancellation would raise this amount. It joins the refund queue when the visit ends.',
+    destinationChanged: 'The patient changed the account',
+    destinationChangedMessage:
+      'If you already sent the money, don’t send it again. Mark it as sent and choose the account you used.',
     waitingForDestination: 'Waiting for the patient',
     markSent: 'Mark as sent',
     confirmTitle: 'Did you send {{amount}}?',
     confirmMessage:
       'We’ll tell the patient that the money was sent. This can’t be undone.',
+    sentTo: 'Which account did you send it to?',
+    unlistedDestination: 'An earlier account',
+    unlistedDestinationHint:
+      'The refund will show no account. Call the patient to say where it went.',
     confirm: 'Yes, I sent it',
     marked: 'Refund marked as sent',
     sentAt: 'Sent on {{time}}',

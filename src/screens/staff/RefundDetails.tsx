@@ -15,8 +15,10 @@ import { TransferRows } from './TransferRows';
 
 export function RefundDetails({
   item: { refund, payment, appointment },
+  hasDestinationChanged,
 }: {
   item: Schemas['StaffRefund'];
+  hasDestinationChanged: boolean;
 }): ReactElement {
   const { t } = useTranslation(['staff', 'payment']);
   const { formatDateTime, formatMoney } = useFormatters();
@@ -43,6 +45,13 @@ export function RefundDetails({
           tone="warning"
           title={t('refund.noDestination')}
           message={t('refund.noDestinationMessage')}
+        />
+      )}
+      {isDue && hasDestinationChanged && (
+        <Notice
+          tone="warning"
+          title={t('refund.destinationChanged')}
+          message={t('refund.destinationChangedMessage')}
         />
       )}
       <TitledCard icon="arrow-undo-outline" title={t('refund.transfer')}>

@@ -1,22 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useIsOnline } from '../../contexts/ApiContext';
-import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
 import {
-  useMarkRefundSent,
   useStaffRefund,
   useStaffRefunds,
 } from '../../services/api/staffRefunds';
 import { LeaveItemButton } from './LeaveItemButton';
+import { MarkRefundSentSheet } from './MarkRefundSentSheet';
 import { isRefundDeferred } from './refundDeferral';
 import { RefundDetails } from './RefundDetails';
 import { useQueueNavigation } from './useQueueNavigation';
+import { useShownDestinations } from './useShownDestinations';
 
 export function RefundReviewScreen({
   navigation,
@@ -24,11 +23,12 @@ export function RefundReviewScreen({
 }: ScreenProps<'RefundReview'>): ReactElement {
   const { refundId } = route.params;
   const { t } = useTranslation('staff');
-  const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const query = useStaffRefund(refundId);
   const { data: queue = [] } = useStaffRefunds();
-  const markRefundSent = useMarkRefundSent(refundId);
+  const shownDestinations = useShownDestinations(
+    query.data?.refund.destination,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const { hasNextItem, leaveItem, finishReview } = useQueueNavigation({
     queueRoute: 'RefundQueue',
@@ -40,14 +40,6 @@ export function RefundReviewScreen({
     currentLabel: query.data?.appointment.reference ?? '',
     openItem: id => navigation.replace('RefundReview', { refundId: id }),
   });
-
-  const submitConfirmation = (): void =>
-    markRefundSent.mutate(undefined, {
-      onSuccess: () => {
-        setIsConfirming(false);
-        finishReview(t('refund.marked'));
-      },
-    });
 
   return (
     <QueryScreen
@@ -77,17 +69,15 @@ export function RefundReviewScreen({
             )
           }
         >
-          <RefundDetails item={item} />
-          <ConfirmSheet
+          <RefundDetails
+            item={item}
+            hasDestinationChanged={shownDestinations.length > 1}
+          />
+          <MarkRefundSentSheet
             isVisible={isConfirming}
-            title={t('refund.confirmTitle', {
-              amount: formatMoney(item.refund.amount_egp),
-            })}
-            message={t('refund.confirmMessage')}
-            confirmLabel={t('refund.confirm')}
-            isLoading={markRefundSent.isPending}
-            error={markRefundSent.error}
-            onConfirm={submitConfirmation}
+            refund={item.refund}
+            destinations={shownDestinations}
+            onMarked={() => finishReview(t('refund.marked'))}
             onClose={() => setIsConfirming(false)}
           />
         </Screen>

@@ -39,9 +39,12 @@ export function useCreateRefund(): StaffMutation<Schemas['RefundRequest']> {
   return useStaffMutation(body => api.post('/staff/refunds', { body }));
 }
 
-export function useMarkRefundSent(id: string): StaffMutation {
+/** Takes the destination that the money went to, or `undefined` to record none. */
+export function useMarkRefundSent(
+  id: string,
+): StaffMutation<Schemas['RefundDestination'] | undefined> {
   const api = useApi();
-  return useStaffMutation(() =>
-    api.post('/staff/refunds/{id}/mark-sent', { path: { id } }),
+  return useStaffMutation(body =>
+    api.post('/staff/refunds/{id}/mark-sent', { path: { id }, body }),
   );
 }
