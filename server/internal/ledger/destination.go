@@ -35,6 +35,15 @@ func (s *Store) FindDestination(tx *database.Tx, patientID uuid.UUID) (*api.Refu
 	return destinations[patientID], err
 }
 
+// LockDestination locks the patient's refund destination, if there is one, until tx ends.
+// It serializes the erasure of a deleted patient's destination with the opening of a refund.
+func (s *Store) LockDestination(tx *database.Tx, patientID uuid.UUID) error {
+	if err := tx.Exec("SELECT FROM refund_destinations WHERE patient_id = ? FOR UPDATE", patientID).Error; err != nil {
+		return fmt.Errorf("lock refund destination of patient %s: %w", patientID, err)
+	}
+	return nil
+}
+
 func (s *Store) getDestinations(tx *database.Tx, patientIDs []uuid.UUID) (map[uuid.UUID]*api.RefundDestination, error) {
 	var rows []refundDestination
 	if err := tx.Find(&rows, "patient_id IN ?", patientIDs).Error; err != nil {

@@ -80,7 +80,13 @@ func (s *Service) eraseSettledTransfers(ctx context.Context) error {
 		return err
 	}
 	for _, patientID := range patientIDs {
-		if err := s.db.Transaction(ctx, func(tx *database.Tx) error { return s.DeleteUserData(tx, patientID) }); err != nil {
+		err := s.db.Transaction(ctx, func(tx *database.Tx) error {
+			if err := s.ledger.LockDestination(tx, patientID); err != nil {
+				return err
+			}
+			return s.DeleteUserData(tx, patientID)
+		})
+		if err != nil {
 			return err
 		}
 	}

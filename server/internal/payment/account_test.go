@@ -2,10 +2,12 @@ package payment_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/servertest"
@@ -110,4 +112,36 @@ func TestRefundCanBeOpenedForAProofThatOutlivedItsPatient(t *testing.T) {
 	f.deletePatient()
 
 	postRefund(f.staff, f.reject(payment), 50).RequireStatus(http.StatusCreated)
+}
+
+// waitForBlockedStatements waits until expectedCount statements wait for a lock.
+func (f fixture) waitForBlockedStatements(t *testing.T, expectedCount int64) {
+	t.Helper()
+	f.WaitUntil("the statements are blocked", func() bool {
+		var rowCount int64
+		query := f.Autocommit().Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'")
+		require.NoError(t, query.Count(&rowCount).Error)
+		return rowCount >= expectedCount
+	})
+}
+
+func TestRefundOpenedDuringTheErasureJobKeepsItsDestination(t *testing.T) {
+	f := newFixture(t)
+	payment := f.submit()
+	f.deletePatient()
+	f.reject(payment)
+	// The table lock stops the request between its check of the destination and its insert.
+	lock := f.Autocommit().Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("LOCK TABLE refunds IN SHARE MODE").Error)
+	var running sync.WaitGroup
+	running.Go(func() { assert.Equal(t, http.StatusCreated, postRefund(f.staff, payment, 50).Status) })
+	f.waitForBlockedStatements(t, 1)
+	running.Go(func() { assert.NoError(t, f.DB.RunPeriodicJobs(t.Context())) })
+	f.waitForBlockedStatements(t, 2)
+
+	require.NoError(t, lock.Rollback().Error)
+
+	running.Wait()
+	assert.NotNil(t, f.getRefundQueue("").Items[0].Refund.Destination)
 }

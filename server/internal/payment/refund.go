@@ -110,6 +110,9 @@ func (s *Service) checkCanReceiveRefund(tx *database.Tx, patientID uuid.UUID) er
 	if err != nil || patient.DeletedAt == nil {
 		return err
 	}
+	if err := s.ledger.LockDestination(tx, patientID); err != nil {
+		return err
+	}
 	return s.checkHasDestination(tx, patientID)
 }
 
