@@ -109,7 +109,7 @@ func TestIntegrationOversizedJSONIsRefusedInBoundedMemory(t *testing.T) {
 }
 
 func TestIntegrationDeeplyNestedJSONIsRefusedInBoundedMemory(t *testing.T) {
-	// The deepest nesting that fits in the size limit.
+	// The body stays just under the size limit.
 	const depth = 65_000
 	s := startMeasuredServer(t, nil)
 	body := `{"padding":` + strings.Repeat("[", depth) + strings.Repeat("]", depth) + "}"

@@ -36,6 +36,12 @@ type Payment struct {
 	CreatedAt      time.Time
 }
 
+// PaymentCursor is the sort key of the payment queue.
+type PaymentCursor struct {
+	StartsAt time.Time
+	ID       uuid.UUID
+}
+
 // GetPayment returns the payment, or not_found.
 func (s *Store) GetPayment(tx *database.Tx, id uuid.UUID) (Payment, error) {
 	return getByID[Payment](tx, "payment", id)
@@ -74,6 +80,20 @@ func listPayments(tx *database.Tx, condition string, args ...any) ([]Payment, er
 	var payments []Payment
 	if err := tx.Where(condition, args...).Order("created_at, attempt_number").Find(&payments).Error; err != nil {
 		return nil, fmt.Errorf("list payments where %s: %w", condition, err)
+	}
+	return payments, nil
+}
+
+// ListSubmittedPayments returns up to limit proofs that wait for review, past after, by the appointment's start.
+func (s *Store) ListSubmittedPayments(tx *database.Tx, after *PaymentCursor, limit int) ([]Payment, error) {
+	query := tx.Joins("JOIN appointments ON appointments.id = appointment_id").
+		Where("payments.status = 'submitted'").Order("starts_at, payments.id").Limit(limit)
+	if after != nil {
+		query = query.Where("(starts_at, payments.id) > (?, ?)", after.StartsAt, after.ID)
+	}
+	var payments []Payment
+	if err := query.Find(&payments).Error; err != nil {
+		return nil, fmt.Errorf("list submitted payments: %w", err)
 	}
 	return payments, nil
 }

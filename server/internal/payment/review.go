@@ -2,8 +2,6 @@ package payment
 
 import (
 	"context"
-	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -21,20 +19,15 @@ const (
 	actionRejectPayment  audit.Action = "payment.reject"
 )
 
-type queueCursor struct {
-	StartsAt time.Time
-	ID       uuid.UUID
-}
-
 // ListQueue returns a page of the proofs that wait for review, by the appointment's start.
 func (s *Service) ListQueue(ctx context.Context, params api.ListStaffPaymentsParams) (api.StaffPaymentList, error) {
-	after, err := database.DecodeCursor[queueCursor](params.Cursor)
+	after, err := database.DecodeCursor[ledger.PaymentCursor](params.Cursor)
 	if err != nil {
 		return api.StaffPaymentList{}, err
 	}
 	tx := s.db.Autocommit(ctx)
 	limit := database.GetPageSize(params.Limit)
-	payments, err := listSubmittedPayments(tx, after, limit+1)
+	payments, err := s.ledger.ListSubmittedPayments(tx, after, limit+1)
 	if err != nil {
 		return api.StaffPaymentList{}, err
 	}
@@ -42,24 +35,11 @@ func (s *Service) ListQueue(ctx context.Context, params api.ListStaffPaymentsPar
 	if err != nil {
 		return api.StaffPaymentList{}, err
 	}
-	page, nextCursor := database.Paginate(described, limit, func(last api.StaffPayment) queueCursor {
-		return queueCursor{StartsAt: last.Appointment.StartsAt, ID: last.Payment.ID}
+	page, nextCursor := database.Paginate(described, limit, func(last api.StaffPayment) ledger.PaymentCursor {
+		return ledger.PaymentCursor{StartsAt: last.Appointment.StartsAt, ID: last.Payment.ID}
 	})
 	totalCount, err := s.ledger.CountSubmittedPayments(tx)
 	return api.StaffPaymentList{Items: page, NextCursor: nextCursor, TotalCount: totalCount}, err
-}
-
-func listSubmittedPayments(tx *database.Tx, after *queueCursor, limit int) ([]ledger.Payment, error) {
-	query := tx.Joins("JOIN appointments ON appointments.id = appointment_id").
-		Where("payments.status = 'submitted'").Order("starts_at, payments.id").Limit(limit)
-	if after != nil {
-		query = query.Where("(starts_at, payments.id) > (?, ?)", after.StartsAt, after.ID)
-	}
-	var payments []ledger.Payment
-	if err := query.Find(&payments).Error; err != nil {
-		return nil, fmt.Errorf("list submitted payments: %w", err)
-	}
-	return payments, nil
 }
 
 // GetForStaff returns a payment in any status with its appointment.

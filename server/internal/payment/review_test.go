@@ -17,6 +17,13 @@ func TestPaymentConfirmed(t *testing.T) {
 	f.confirm(f.submit())
 
 	assert.Equal(t, api.AppointmentStatusConfirmed, f.reload().Status)
+}
+
+func TestConfirmationNotifiesThePatient(t *testing.T) {
+	f := newFixture(t)
+
+	f.confirm(f.submit())
+
 	assert.Equal(t, []api.NotificationKind{api.NotificationKindPaymentConfirmed}, f.ListPushedKinds(f.patient))
 }
 

@@ -57,7 +57,7 @@ func reencodeImage(data []byte) ([]byte, error) {
 
 // flattenImage draws source on white, because JPEG would turn transparency black.
 func flattenImage(source image.Image) image.Image {
-	if _, isDecodedJPEG := source.(*image.YCbCr); isDecodedJPEG {
+	if _, isOpaque := source.(*image.YCbCr); isOpaque {
 		return source
 	}
 	flattened := image.NewRGBA(source.Bounds())

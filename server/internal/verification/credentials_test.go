@@ -189,10 +189,14 @@ func TestReviewedChangeIsRefusedWithUpcomingAppointment(t *testing.T) {
 	}
 }
 
-func TestCredentialsReportAvailabilityAndAppointments(t *testing.T) {
+func TestCredentialsReportAvailability(t *testing.T) {
 	t.Parallel()
-	saved := getCredentials(servertest.New(t).NewVisit(api.AppointmentStatusConfirmed).Doctor)
 
-	assert.True(t, saved.HasAvailability)
-	assert.True(t, saved.HasUpcomingAppointments)
+	assert.True(t, getCredentials(servertest.New(t).NewBookableDoctor()).HasAvailability)
+}
+
+func TestCredentialsReportUpcomingAppointments(t *testing.T) {
+	t.Parallel()
+
+	assert.True(t, getCredentials(servertest.New(t).NewVisit(api.AppointmentStatusConfirmed).Doctor).HasUpcomingAppointments)
 }

@@ -130,17 +130,30 @@ func TestSyndicateNumberIsUniqueAmongVerifiedDoctors(t *testing.T) {
 	response.RequireError(http.StatusConflict, api.ErrorCodeSyndicateNumberTaken)
 }
 
-func TestEachDecisionIsAuditedAndNotified(t *testing.T) {
-	t.Parallel()
-	s := servertest.New(t)
-	doctor, staff := s.NewPendingDoctor(), s.NewStaff()
-
+func rejectApproveAndRevoke(staff, doctor *servertest.Client) {
 	reject(staff, doctor).RequireStatus(http.StatusOK)
 	doctor.UpdateCredentials(func(*api.CredentialsRequest) {}).RequireStatus(http.StatusOK)
 	staff.ApproveDoctor(doctor).RequireStatus(http.StatusOK)
 	staff.Post(buildStaffPath(doctor)+"/revoke", api.ReasonRequest{Reason: rejectReason}).RequireStatus(http.StatusOK)
+}
+
+func TestEachDecisionIsAudited(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	doctor, staff := s.NewPendingDoctor(), s.NewStaff()
+
+	rejectApproveAndRevoke(staff, doctor)
 
 	assert.Equal(t, []string{"doctor.reject", "doctor.approve", "doctor.revoke"}, s.ListAuditedActions(staff, doctor.UserID))
+}
+
+func TestDoctorIsNotifiedOfEachDecision(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	doctor := s.NewPendingDoctor()
+
+	rejectApproveAndRevoke(s.NewStaff(), doctor)
+
 	assert.ElementsMatch(t, []api.NotificationKind{
 		api.NotificationKindCredentialsRejected, api.NotificationKindCredentialsApproved, api.NotificationKindVerificationRevoked,
 	}, s.ListPushedKinds(doctor))
