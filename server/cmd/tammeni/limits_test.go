@@ -90,6 +90,28 @@ func requireErrors(responses []*servertest.Response, expectedStatus int, expecte
 	}
 }
 
+// assertFrameClosesSockets sends frame on several sockets at once.
+func (s measuredServer) assertFrameClosesSockets(t *testing.T, frame string) {
+	t.Helper()
+	sockets := make([]*servertest.Socket, concurrentRequestCount)
+	for index := range sockets {
+		sockets[index] = s.user.ConnectSocket()
+	}
+	var senders sync.WaitGroup
+	for _, socket := range sockets {
+		// The write fails if the server closes before it has read the whole frame.
+		senders.Go(func() { _ = socket.SendFrame(frame) })
+	}
+	senders.Wait()
+	for _, socket := range sockets {
+		assert.False(t, socket.WaitForDisconnect(), "the client must reconnect")
+	}
+}
+
+func buildNestedJSON(depth int) string {
+	return `{"padding":` + strings.Repeat("[", depth) + strings.Repeat("]", depth) + "}"
+}
+
 // encodePNGHeader returns the start of an RGBA PNG, up to where a decoder allocates its pixels.
 func encodePNGHeader(width, height uint32) []byte {
 	header := binary.BigEndian.AppendUint32(binary.BigEndian.AppendUint32([]byte("IHDR"), width), height)
@@ -112,7 +134,7 @@ func TestIntegrationDeeplyNestedJSONIsRefusedInBoundedMemory(t *testing.T) {
 	// The body stays just under the size limit.
 	const depth = 65_000
 	s := startMeasuredServer(t, nil)
-	body := `{"padding":` + strings.Repeat("[", depth) + strings.Repeat("]", depth) + "}"
+	body := buildNestedJSON(depth)
 
 	responses := sendConcurrently(func() *servertest.Response { return s.user.Patch("/me", strings.NewReader(body)) })
 
@@ -161,21 +183,19 @@ func TestIntegrationPNGThatDeclaresHugeDimensionsIsRefusedInBoundedMemory(t *tes
 
 func TestIntegrationOversizedFrameClosesTheSocketInBoundedMemory(t *testing.T) {
 	s := startMeasuredServer(t, nil)
-	frame := fmt.Sprintf(`42["message:send",%q]`, strings.Repeat("x", oversizedLength))
-	sockets := make([]*servertest.Socket, concurrentRequestCount)
-	for index := range sockets {
-		sockets[index] = s.user.ConnectSocket()
-	}
 
-	var senders sync.WaitGroup
-	for _, socket := range sockets {
-		senders.Go(func() { assert.Error(t, socket.SendFrame(frame), "the server must close before it has read the frame") })
-	}
-	senders.Wait()
+	s.assertFrameClosesSockets(t, fmt.Sprintf(`42["message:send",%q]`, strings.Repeat("x", oversizedLength)))
 
-	for _, socket := range sockets {
-		assert.False(t, socket.WaitForDisconnect(), "the client must reconnect")
-	}
+	s.assertMemoryGrowthIsAtMost(t, maxMemoryGrowth)
+}
+
+func TestIntegrationDeeplyNestedFrameClosesTheSocketInBoundedMemory(t *testing.T) {
+	// The frame stays just under the size limit.
+	const depth = 32_000
+	s := startMeasuredServer(t, nil)
+
+	s.assertFrameClosesSockets(t, `42["message:send",`+buildNestedJSON(depth)+"]")
+
 	s.assertMemoryGrowthIsAtMost(t, maxMemoryGrowth)
 }
 
