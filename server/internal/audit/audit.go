@@ -42,7 +42,7 @@ func GetLatestTimes(tx *database.Tx, action Action, subjectID uuid.UUID) (map[uu
 	err := tx.Table("audit_entries").
 		Select("actor_id, max(created_at) AS latest_at").
 		Where("subject_id = ? AND action = ? AND actor_id IS NOT NULL", subjectID, action).
-		Group("actor_id").Scan(&rows).Error
+		Group("actor_id").Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("get latest times of %s: %w", action, err)
 	}

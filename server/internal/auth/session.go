@@ -83,7 +83,7 @@ func (s *Service) deleteExpiredSessions(ctx context.Context) error {
 // endSessions deletes the sessions that match condition, a constant with one placeholder.
 func (s *Service) endSessions(tx *database.Tx, condition string, argument any) error {
 	var sessionIDs []uuid.UUID
-	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id", argument).Scan(&sessionIDs).Error; err != nil {
+	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id", argument).Find(&sessionIDs).Error; err != nil {
 		return fmt.Errorf("delete sessions: %w", err)
 	}
 	s.hub.DisconnectAfterCommit(tx, realtime.ToSessions(sessionIDs...))

@@ -45,7 +45,7 @@ func FindOrCreateUser(tx *database.Tx, provider Provider, subject string, locale
 		ON CONFLICT (auth_provider, auth_id) DO UPDATE SET locale = coalesce(@locale, users.locale)
 		RETURNING `+userColumns,
 		map[string]any{"id": database.NewID(), "provider": provider, "subject": subject, "locale": locale, "now": tx.Now},
-	).Scan(&user).Error
+	).Find(&user).Error
 	if err != nil {
 		return User{}, fmt.Errorf("find or create %s user: %w", provider, err)
 	}

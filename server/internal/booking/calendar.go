@@ -58,7 +58,7 @@ func (e calendarEntry) getInterval() slot.Interval {
 func listCalendars(tx *database.Tx, bounds slot.Interval, condition string, args ...any) ([]calendar, error) {
 	boundsArgs := []any{slot.GetDate(bounds.Start).ToTime(), bounds.Start, tx.Now, bounds.Start.Add(-maxSlotLength), bounds.End}
 	var calendars []calendar
-	if err := tx.Raw(calendarQuery+condition, append(boundsArgs, args...)...).Scan(&calendars).Error; err != nil {
+	if err := tx.Raw(calendarQuery+condition, append(boundsArgs, args...)...).Find(&calendars).Error; err != nil {
 		return nil, fmt.Errorf("list calendars where %s: %w", condition, err)
 	}
 	return calendars, nil

@@ -16,19 +16,20 @@ import (
 )
 
 // detailQuery joins what nearly every appointment has. Refunds and proposals are
-// rare, so it only detects them, and each CASE skips a lookup that cannot match.
+// rare, so it only detects them. Each subquery has a condition that skips it where it cannot match.
 const detailQuery = `
-	SELECT appointments.*, doctor_summaries.*,
-		payments.status AS payment_status, payments.method AS payment_method, payments.sender AS payment_sender,
-		payments.reject_reason AS payment_reject_reason, payments.reviewed_at AS payment_reviewed_at,
-		payments.created_at AS payment_created_at,
-		CASE WHEN appointments.payment_id IS NOT NULL
-			THEN EXISTS (SELECT FROM refunds WHERE appointment_id = appointments.id) END AS has_refund,
-		CASE WHEN ` + upcomingCondition + `
-			THEN EXISTS (SELECT FROM reassignments WHERE appointment_id = appointments.id AND status = 'proposed') END AS has_proposal,
+	SELECT appointments.id, appointments.patient_id, doctor_id, starts_at, ends_at, appointments.status,
+		reason, fee_egp, appointments.reference, call_channel, hold_expires_at, appointments.created_at,
+		is_doctor_absent, cancelled_by, cancellation_reason,
+		patient_joined_at, doctor_joined_at, patient_present_until, doctor_present_until,
+		payment_id, coalesce(payments.status, ''), coalesce(method, ''), sender, reject_reason, reviewed_at, payments.created_at,
+		payment_id IS NOT NULL AND EXISTS (SELECT FROM refunds WHERE appointment_id = appointments.id),
+		` + upcomingCondition + `
+			AND EXISTS (SELECT FROM reassignments WHERE appointment_id = appointments.id AND status = 'proposed'),
 		CASE WHEN appointments.doctor_joined_at IS NOT NULL OR appointments.status = 'completed' THEN (
 			SELECT id FROM outcomes WHERE appointment_id = appointments.id AND signed_at IS NOT NULL
-			ORDER BY signed_at DESC, id DESC LIMIT 1) END AS outcome_id
+			ORDER BY signed_at DESC, id DESC LIMIT 1) END,
+		` + doctor.SummaryColumns + `
 	FROM appointments
 	JOIN doctor_summaries ON doctor_user_id = appointments.doctor_id
 	LEFT JOIN payments ON payments.id = appointments.payment_id
@@ -37,16 +38,30 @@ const detailQuery = `
 // detailRow is a row of detailQuery.
 type detailRow struct {
 	Appointment
-	Doctor              doctor.Summary `gorm:"embedded"`
+	Doctor              doctor.Summary
 	PaymentStatus       api.PaymentStatus
 	PaymentMethod       api.TransferMethod
 	PaymentSender       encryption.Ciphertext
 	PaymentRejectReason encryption.Ciphertext
 	PaymentReviewedAt   *time.Time
-	PaymentCreatedAt    time.Time
+	PaymentCreatedAt    *time.Time
 	HasRefund           bool
 	HasProposal         bool
 	OutcomeID           *uuid.UUID
+}
+
+// listScanTargets follows the columns of detailQuery, line by line.
+func (r *detailRow) listScanTargets() []any {
+	return append([]any{
+		&r.ID, &r.PatientID, &r.DoctorID, &r.StartsAt, &r.EndsAt, &r.Status,
+		&r.Reason, &r.FeeEGP, &r.Reference, &r.CallChannel, &r.HoldExpiresAt, &r.CreatedAt,
+		&r.IsDoctorAbsent, &r.CancelledBy, &r.CancellationReason,
+		&r.PatientJoinedAt, &r.DoctorJoinedAt, &r.PatientPresentUntil, &r.DoctorPresentUntil,
+		&r.PaymentID, &r.PaymentStatus, &r.PaymentMethod, &r.PaymentSender, &r.PaymentRejectReason, &r.PaymentReviewedAt, &r.PaymentCreatedAt,
+		&r.HasRefund,
+		&r.HasProposal,
+		&r.OutcomeID,
+	}, r.Doctor.ListScanTargets()...)
 }
 
 func (r *detailRow) getPayment() ledger.Payment {
@@ -60,7 +75,7 @@ func (r *detailRow) getPayment() ledger.Payment {
 		Sender:        r.PaymentSender,
 		RejectReason:  r.PaymentRejectReason,
 		ReviewedAt:    r.PaymentReviewedAt,
-		CreatedAt:     r.PaymentCreatedAt,
+		CreatedAt:     *r.PaymentCreatedAt,
 	}
 }
 
@@ -79,8 +94,8 @@ func (s *Service) Describe(tx *database.Tx, id, viewerID uuid.UUID) (api.Appoint
 // describeWhere returns appointments as viewerID sees them. clauses is the SQL after
 // WHERE, and must select only appointments in which viewerID takes part.
 func (s *Service) describeWhere(tx *database.Tx, viewerID uuid.UUID, clauses string, args ...any) ([]api.Appointment, error) {
-	var rows []*detailRow
-	if err := tx.Raw(detailQuery+clauses, args...).Scan(&rows).Error; err != nil {
+	rows, err := database.CollectRows(tx.Raw(detailQuery+clauses, args...), (*detailRow).listScanTargets)
+	if err != nil {
 		return nil, fmt.Errorf("describe appointments where %s: %w", clauses, err)
 	}
 	patientIDs := []uuid.UUID{}

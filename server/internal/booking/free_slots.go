@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/lib/pq"
 
 	"tammeni.app/server/internal/api"
@@ -77,17 +76,11 @@ func storeFreeSlots(tx *database.Tx, current calendar) error {
 		SELECT user_id, specialty_id, ?, ?, ? FROM doctors WHERE user_id = ?
 		ON CONFLICT (doctor_id) DO UPDATE SET first_date = excluded.first_date,
 			start_minutes = excluded.start_minutes, next_start_minute = excluded.next_start_minute`,
-		slot.GetDate(tx.Now).ToTime(), toSQLArray(starts), nextStart, current.DoctorID).Error
+		slot.GetDate(tx.Now).ToTime(), pq.Int32Array(starts), nextStart, current.DoctorID).Error
 	if err != nil {
 		return fmt.Errorf("store free slots of doctor %s: %w", current.DoctorID, err)
 	}
 	return nil
-}
-
-// toSQLArray returns a parameter that GORM does not expand and that pgx sends in binary. pq's arrays go through text.
-func toSQLArray(values []int32) pgtype.Array[int32] {
-	dimension := pgtype.ArrayDimension{Length: int32(len(values)), LowerBound: 1} //nolint:gosec // 14 days hold at most 1,344 slots.
-	return pgtype.Array[int32]{Elements: values, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
 }
 
 // extendFreeSlots is the periodic job that adds the new last date after each Cairo midnight.

@@ -74,7 +74,7 @@ func (s *Service) CountSchedule(ctx context.Context, doctorID uuid.UUID) (api.Sc
 		SELECT count(*) FILTER (WHERE starts_at < ?) AS today_count, count(*) AS week_count,
 			(SELECT count(*) FROM appointments WHERE doctor_id = ? AND `+toSignCondition+`) AS to_sign_count
 		FROM appointments WHERE doctor_id = ? AND starts_at >= ? AND starts_at < ? AND `+occupyingCondition,
-		(today + 1).GetStart(), doctorID, doctorID, today.GetStart(), (today + daysPerWeek).GetStart()).Scan(&counts).Error
+		(today + 1).GetStart(), doctorID, doctorID, today.GetStart(), (today + daysPerWeek).GetStart()).Find(&counts).Error
 	if err != nil {
 		return api.ScheduleCounts{}, fmt.Errorf("count schedule of doctor %s: %w", doctorID, err)
 	}

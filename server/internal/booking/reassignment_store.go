@@ -60,7 +60,7 @@ func getLatestReassignments(tx *database.Tx, appointmentIDs []uuid.UUID) (map[uu
 		SELECT DISTINCT ON (appointment_id) reassignments.*, doctor_summaries.*
 		FROM reassignments JOIN doctor_summaries ON doctor_user_id = to_doctor_id
 		WHERE appointment_id IN ?
-		ORDER BY appointment_id, status = 'proposed' DESC, created_at DESC, id DESC`, appointmentIDs).Scan(&rows).Error
+		ORDER BY appointment_id, status = 'proposed' DESC, created_at DESC, id DESC`, appointmentIDs).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("get reassignments of %d appointments: %w", len(appointmentIDs), err)
 	}
@@ -87,7 +87,7 @@ func (s *Service) closeProposals(tx *database.Tx, condition string, args ...any)
 	err := tx.Raw(`
 		UPDATE reassignments SET status = 'closed' FROM appointments
 		WHERE appointments.id = appointment_id AND reassignments.status = 'proposed' AND `+condition+`
-		RETURNING patient_id`, args...).Scan(&patientIDs).Error
+		RETURNING patient_id`, args...).Find(&patientIDs).Error
 	if err != nil {
 		return fmt.Errorf("close proposals where %s: %w", condition, err)
 	}

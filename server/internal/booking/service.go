@@ -54,7 +54,8 @@ func NewService(dependencies Dependencies) *Service {
 	s.db.RegisterPeriodicJob("close_overdue_appointments", time.Minute, s.closeOverdueAppointments)
 	s.db.RegisterPeriodicJob("close_started_proposals", time.Minute, s.closeStartedProposals)
 	s.db.RegisterPeriodicJob("extend_free_slots", time.Minute, s.extendFreeSlots)
-	s.db.RegisterPeriodicJob("advance_next_free_slots", time.Minute, s.advanceNextFreeSlots)
+	// Most slots start on the half hour, so many rows go stale at once, and the doctor list is slower until this runs.
+	s.db.RegisterPeriodicJob("advance_next_free_slots", 10*time.Second, s.advanceNextFreeSlots)
 	return s
 }
 

@@ -105,7 +105,7 @@ func (s *Service) describeForStaffWhere(tx *database.Tx, clauses string, args ..
 	}
 	err := tx.Raw(`
 		SELECT id, patient_id, reference, status, starts_at, ends_at, fee_egp, is_doctor_absent, doctor_summaries.*
-		FROM appointments JOIN doctor_summaries ON doctor_user_id = doctor_id WHERE `+clauses, args...).Scan(&rows).Error
+		FROM appointments JOIN doctor_summaries ON doctor_user_id = doctor_id WHERE `+clauses, args...).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("describe appointments for staff where %s: %w", clauses, err)
 	}

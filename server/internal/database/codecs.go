@@ -10,11 +10,19 @@ import (
 	"tammeni.app/server/internal/clock"
 )
 
-// registerCodecs makes the connection scan instants in Cairo time, and encode identifiers directly.
+// arrayTypeNames are the array parameters that the server and River send.
+var arrayTypeNames = []string{"_bytea", "_int2", "_int4", "_int8", "_jsonb", "_text", "_timestamptz", "_uuid"}
+
+// registerCodecs makes the connection scan instants in Cairo time, and encode identifiers and arrays directly.
 func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	types := connection.TypeMap()
 	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: clock.Cairo}})
 	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// pq's arrays are already text, which pgx would otherwise parse and encode again as binary.
+	for _, name := range arrayTypeNames {
+		arrayType, _ := types.TypeForName(name)
+		types.RegisterType(&pgtype.Type{Name: name, OID: arrayType.OID, Codec: &pgtype.TextFormatOnlyCodec{Codec: arrayType.Codec}})
+	}
 	return nil
 }
 

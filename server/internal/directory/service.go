@@ -67,7 +67,7 @@ func (s *Service) ListDoctors(ctx context.Context, params api.ListDoctorsParams)
 	if err != nil {
 		return api.DoctorList{}, err
 	}
-	page, nextCursor := database.Paginate(rows, limit, listRow.getSortKey)
+	page, nextCursor := database.Paginate(rows, limit, (*listRow).getSortKey)
 	items := make([]api.DoctorListItem, len(page))
 	for index, row := range page {
 		items[index] = row.toAPI()
@@ -75,27 +75,16 @@ func (s *Service) ListDoctors(ctx context.Context, params api.ListDoctorsParams)
 	return api.DoctorList{Items: items, NextCursor: nextCursor}, nil
 }
 
-func (r listRow) toAPI() api.DoctorListItem {
-	summary := r.ToAPI()
-	return api.DoctorListItem{
-		ID:              summary.ID,
-		FullNameAr:      summary.FullNameAr,
-		FullNameEn:      summary.FullNameEn,
-		Sex:             summary.Sex,
-		Specialty:       summary.Specialty,
-		YearsExperience: summary.YearsExperience,
-		FeeEgp:          summary.FeeEgp,
-		PhotoPath:       summary.PhotoPath,
-		IsVerified:      summary.IsVerified,
-		SlotMinutes:     r.SlotMinutes,
-		NextSlots:       r.listFirstDaySlots(),
-	}
+func (r *listRow) toAPI() api.DoctorListItem {
+	item := r.DoctorListItem
+	item.IsVerified, item.NextSlots = true, r.listFirstDaySlots()
+	return item
 }
 
 // listFirstDaySlots returns the next free slots that share the date of the first.
-func (r listRow) listFirstDaySlots() []api.Slot {
-	slots := make([]api.Slot, 0, len(r.NextStartMinutes))
-	for _, minute := range r.NextStartMinutes {
+func (r *listRow) listFirstDaySlots() []api.Slot {
+	slots := make([]api.Slot, 0, len(r.nextStartMinutes))
+	for _, minute := range r.nextStartMinutes {
 		start := slot.FromUnixMinute(minute)
 		if len(slots) > 0 && slot.GetDate(start) != slot.GetDate(slots[0].StartsAt) {
 			break

@@ -11,57 +11,72 @@ import (
 
 	"tammeni.app/server/internal/api"
 	"tammeni.app/server/internal/database"
-	"tammeni.app/server/internal/doctor"
 	"tammeni.app/server/internal/slot"
 )
 
 // noSlotMinute is the sort key of a doctor without a free slot.
 const noSlotMinute = math.MaxInt32
 
+// A statement selects these and then the next starts, which is the order of listRow.listScanTargets.
+const (
+	doctorColumns    = "user_id, full_name_ar, full_name_en, sex, years_experience, fee_egp, photo_path, slot_minutes"
+	specialtyColumns = "specialties.id, slug, name_ar, name_en"
+)
+
 // withSlotsSQL lists doctors who have a free slot. The indexed next_start_minute
 // is advanced by a periodic job, so it can lag behind the cutoff. The first branch
-// takes the current rows in index order; the second recomputes the few stale ones.
+// takes the current rows in index order; the second recomputes and sorts the stale ones.
+// Both read doctors only until the page is full.
 //
 // Planning takes longer than running it, so it is written for PostgreSQL to cache
-// one good plan: the row count is a literal, the first branch has a single bound
-// (estimated as many rows), and the second has two (estimated as few).
+// one good plan. The row count is a literal. The first branch has a single bound
+// (estimated as many rows) and the second has two (estimated as few). The bounds
+// are subqueries: a planner that saw their values would prefer a new plan for each request.
 const withSlotsSQL = `
-SELECT doctor_summaries.*, page.slot_minutes,
-       page.start_minutes[first_index : first_index + 2] AS next_start_minutes
+SELECT ` + doctorColumns + `, ` + specialtyColumns + `,
+       start_minutes[width_bucket(next_start_minute, start_minutes) : width_bucket(next_start_minute, start_minutes) + 2]
 FROM (
-    (SELECT doctor_id, slot_minutes, start_minutes, next_start_minute
-     FROM doctor_free_slots JOIN doctors ON doctors.user_id = doctor_id
-     WHERE (next_start_minute, doctor_id) > (@after_minute, @after_id) AND @filter
+    (SELECT ` + doctorColumns + `, doctors.specialty_id, start_minutes, next_start_minute
+     FROM doctor_free_slots JOIN doctors ON user_id = doctor_id
+     WHERE (next_start_minute, doctor_id) > ((SELECT CAST(@after_minute AS integer)), @after_id)
+       AND @specialty_filter AND @filter
      ORDER BY next_start_minute, doctor_id LIMIT %[1]d)
     UNION ALL
-    (SELECT doctor_id, slot_minutes, start_minutes, current_minute
-     FROM doctor_free_slots JOIN doctors ON doctors.user_id = doctor_id,
-          LATERAL (SELECT start_minutes[width_bucket(@cutoff - 1, start_minutes) + 1] AS current_minute) AS recomputed
-     WHERE next_start_minute BETWEEN 0 AND @cutoff - 1
-       AND (current_minute, doctor_id) > (@after_minute, @after_id) AND @filter
+    (SELECT ` + doctorColumns + `, doctors.specialty_id, start_minutes, current_minute
+     FROM (SELECT doctor_id, start_minutes, start_minutes[width_bucket(@cutoff - 1, start_minutes) + 1] AS current_minute
+           FROM doctor_free_slots WHERE next_start_minute BETWEEN 0 AND (SELECT @cutoff - 1) AND @specialty_filter
+           ORDER BY current_minute, doctor_id) AS stale
+     JOIN doctors ON user_id = doctor_id
+     WHERE (current_minute, doctor_id) > (@after_minute, @after_id) AND @filter
      ORDER BY current_minute, doctor_id LIMIT %[1]d)
-    ORDER BY next_start_minute, doctor_id LIMIT %[1]d
+    ORDER BY next_start_minute, user_id LIMIT %[1]d
 ) AS page
-JOIN doctor_summaries ON doctor_user_id = page.doctor_id,
-LATERAL width_bucket(page.next_start_minute, page.start_minutes) AS first_index
-ORDER BY page.next_start_minute, page.doctor_id`
+JOIN specialties ON specialties.id = specialty_id
+ORDER BY next_start_minute, user_id`
 
 // withoutSlotsSQL lists the remaining doctors, including those who never saved availability.
 const withoutSlotsSQL = `
-SELECT doctor_summaries.*, doctors.slot_minutes
+SELECT ` + doctorColumns + `, ` + specialtyColumns + `, NULL::integer[]
 FROM doctors
-JOIN doctor_summaries ON doctor_user_id = doctors.user_id
-LEFT JOIN doctor_free_slots ON doctor_id = doctors.user_id
+JOIN specialties ON specialties.id = doctors.specialty_id
+LEFT JOIN doctor_free_slots ON doctor_id = user_id
 WHERE (next_start_minute IS NULL
        OR (next_start_minute < @cutoff AND start_minutes[cardinality(start_minutes)] < @cutoff))
-  AND doctors.user_id > @after_id AND @filter
-ORDER BY doctors.user_id LIMIT @row_count`
+  AND user_id > @after_id AND @specialty_filter AND @filter
+ORDER BY user_id LIMIT @row_count`
 
 type listRow struct {
-	doctor.Summary
-	SlotMinutes int
-	// NextStartMinutes holds up to three free starts, in Unix minutes.
-	NextStartMinutes pq.Int32Array `gorm:"type:integer[]"`
+	api.DoctorListItem
+	// nextStartMinutes holds up to three free starts, in Unix minutes.
+	nextStartMinutes pq.Int32Array
+}
+
+func (r *listRow) listScanTargets() []any {
+	return []any{
+		&r.ID, &r.FullNameAr, &r.FullNameEn, &r.Sex, &r.YearsExperience, &r.FeeEgp, &r.PhotoPath, &r.SlotMinutes,
+		&r.Specialty.ID, &r.Specialty.Slug, &r.Specialty.NameAr, &r.Specialty.NameEn,
+		&r.nextStartMinutes,
+	}
 }
 
 type sortKey struct {
@@ -69,11 +84,11 @@ type sortKey struct {
 	DoctorID        uuid.UUID `json:"doctor_id"`
 }
 
-func (r listRow) getSortKey() sortKey {
-	if len(r.NextStartMinutes) == 0 {
-		return sortKey{NextStartMinute: noSlotMinute, DoctorID: r.DoctorUserID}
+func (r *listRow) getSortKey() sortKey {
+	if len(r.nextStartMinutes) == 0 {
+		return sortKey{NextStartMinute: noSlotMinute, DoctorID: r.ID}
 	}
-	return sortKey{NextStartMinute: r.NextStartMinutes[0], DoctorID: r.DoctorUserID}
+	return sortKey{NextStartMinute: r.nextStartMinutes[0], DoctorID: r.ID}
 }
 
 // listQuery selects the doctors that match filter and specialtyID, sort after the key
@@ -106,41 +121,16 @@ func newListQuery(tx *database.Tx, params api.ListDoctorsParams) (listQuery, err
 	return query, nil
 }
 
-func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, error) {
-	filter := clause.Expr{SQL: "doctors.status = 'verified'"}
-	addCondition := func(sql string, value any) {
-		filter.SQL += " AND " + sql
-		filter.Vars = append(filter.Vars, value)
-	}
-	if params.Sex != nil {
-		addCondition("doctors.sex = ?", *params.Sex)
-	}
-	if params.MaxFeeEgp != nil {
-		addCondition("doctors.fee_egp <= ?", *params.MaxFeeEgp)
-	}
-	if params.Language != nil {
-		addCondition("? = ANY(doctors.languages)", *params.Language)
-	}
-	if params.Query != nil {
-		searchCondition, err := doctor.BuildSearchCondition(tx, *params.Query)
-		if err != nil {
-			return clause.Expr{}, err
-		}
-		addCondition("?", searchCondition)
-	}
-	return filter, nil
-}
-
-// addSpecialtyCondition returns the filter with the specialty tested on table, whose index the statement reads.
-func (q listQuery) addSpecialtyCondition(table string) clause.Expr {
+// buildSpecialtyFilter tests the specialty on table, whose index the statement reads.
+func (q listQuery) buildSpecialtyFilter(table string) clause.Expr {
 	if q.specialtyID == nil {
-		return q.filter
+		return clause.Expr{SQL: "true"}
 	}
-	return clause.Expr{SQL: "? AND " + table + ".specialty_id = ?", Vars: []any{q.filter, *q.specialtyID}}
+	return clause.Expr{SQL: table + ".specialty_id = ?", Vars: []any{*q.specialtyID}}
 }
 
 // listRows returns the first rowCount rows of the query.
-func (q listQuery) listRows(tx *database.Tx, rowCount int) ([]listRow, error) {
+func (q listQuery) listRows(tx *database.Tx, rowCount int) ([]*listRow, error) {
 	rows, err := q.listRowsWithSlots(tx, rowCount)
 	if err != nil || len(rows) == rowCount || q.endMinute != noSlotMinute {
 		return rows, err
@@ -149,36 +139,36 @@ func (q listQuery) listRows(tx *database.Tx, rowCount int) ([]listRow, error) {
 	return append(rows, remainingRows...), err
 }
 
-func (q listQuery) listRowsWithSlots(tx *database.Tx, rowCount int) ([]listRow, error) {
+func (q listQuery) listRowsWithSlots(tx *database.Tx, rowCount int) ([]*listRow, error) {
 	after := q.after
 	if after.NextStartMinute < q.cutoffMinute {
 		after = sortKey{NextStartMinute: q.cutoffMinute}
 	}
-	rows := make([]listRow, 0, rowCount)
-	err := tx.Raw(fmt.Sprintf(withSlotsSQL, rowCount), map[string]any{
-		"filter":       q.addSpecialtyCondition("doctor_free_slots"),
-		"cutoff":       q.cutoffMinute,
-		"after_minute": after.NextStartMinute,
-		"after_id":     after.DoctorID,
-	}).Find(&rows).Error
+	rows, err := database.CollectRows(tx.Raw(fmt.Sprintf(withSlotsSQL, rowCount), map[string]any{
+		"filter":           q.filter,
+		"specialty_filter": q.buildSpecialtyFilter("doctor_free_slots"),
+		"cutoff":           q.cutoffMinute,
+		"after_minute":     after.NextStartMinute,
+		"after_id":         after.DoctorID,
+	}), (*listRow).listScanTargets)
 	if err != nil {
 		return nil, fmt.Errorf("list doctors with free slots: %w", err)
 	}
-	return slices.DeleteFunc(rows, func(row listRow) bool { return row.NextStartMinutes[0] >= q.endMinute }), nil
+	return slices.DeleteFunc(rows, func(row *listRow) bool { return row.nextStartMinutes[0] >= q.endMinute }), nil
 }
 
-func (q listQuery) listRowsWithoutSlots(tx *database.Tx, rowCount int) ([]listRow, error) {
+func (q listQuery) listRowsWithoutSlots(tx *database.Tx, rowCount int) ([]*listRow, error) {
 	afterID := uuid.Nil
 	if q.after.NextStartMinute == noSlotMinute {
 		afterID = q.after.DoctorID
 	}
-	var rows []listRow
-	err := tx.Raw(withoutSlotsSQL, map[string]any{
-		"filter":    q.addSpecialtyCondition("doctors"),
-		"cutoff":    q.cutoffMinute,
-		"after_id":  afterID,
-		"row_count": rowCount,
-	}).Find(&rows).Error
+	rows, err := database.CollectRows(tx.Raw(withoutSlotsSQL, map[string]any{
+		"filter":           q.filter,
+		"specialty_filter": q.buildSpecialtyFilter("doctors"),
+		"cutoff":           q.cutoffMinute,
+		"after_id":         afterID,
+		"row_count":        rowCount,
+	}), (*listRow).listScanTargets)
 	if err != nil {
 		return nil, fmt.Errorf("list doctors without free slots: %w", err)
 	}

@@ -27,6 +27,20 @@ type Summary struct {
 	SpecialtyNameEn       string
 }
 
+// SummaryColumns are the view's columns in the order of ListScanTargets.
+const SummaryColumns = `doctor_user_id, doctor_full_name_ar, doctor_full_name_en, doctor_sex,
+	doctor_years_experience, doctor_fee_egp, doctor_photo_path, doctor_is_verified,
+	specialty_id, specialty_slug, specialty_name_ar, specialty_name_en`
+
+// ListScanTargets returns the fields for database.CollectRows.
+func (s *Summary) ListScanTargets() []any {
+	return []any{
+		&s.DoctorUserID, &s.DoctorFullNameAr, &s.DoctorFullNameEn, &s.DoctorSex,
+		&s.DoctorYearsExperience, &s.DoctorFeeEGP, &s.DoctorPhotoPath, &s.DoctorIsVerified,
+		&s.SpecialtyID, &s.SpecialtySlug, &s.SpecialtyNameAr, &s.SpecialtyNameEn,
+	}
+}
+
 // ToAPI returns the summary in the API's type.
 func (s Summary) ToAPI() api.DoctorSummary {
 	return api.DoctorSummary{
@@ -50,7 +64,7 @@ func (s Summary) ToAPI() api.DoctorSummary {
 // GetSummaries returns the summaries of the doctors among userIDs, in any status, by id.
 func GetSummaries(tx *database.Tx, userIDs []uuid.UUID) (map[uuid.UUID]api.DoctorSummary, error) {
 	var rows []Summary
-	err := tx.Raw("SELECT * FROM doctor_summaries WHERE doctor_user_id = ANY(?)", pq.Array(userIDs)).Scan(&rows).Error
+	err := tx.Raw("SELECT * FROM doctor_summaries WHERE doctor_user_id = ANY(?)", pq.Array(userIDs)).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("get doctor summaries: %w", err)
 	}

@@ -14,7 +14,7 @@ func (s *Store) SumUnsettledEGP(tx *database.Tx, patientID uuid.UUID) (int, erro
 	err := tx.Raw(`
 		SELECT (SELECT coalesce(sum(amount_egp), 0) FROM refunds WHERE patient_id = ? AND status = 'due')
 		     + (SELECT coalesce(sum(amount_egp), 0) FROM payments WHERE patient_id = ? AND status = 'submitted')`,
-		patientID, patientID).Scan(&total).Error
+		patientID, patientID).Find(&total).Error
 	if err != nil {
 		return 0, fmt.Errorf("sum unsettled money of patient %s: %w", patientID, err)
 	}
@@ -27,7 +27,7 @@ func (s *Store) EraseSettledDetails(tx *database.Tx, patientID uuid.UUID) ([]str
 	var proofPaths []string
 	err := tx.Raw(`
 		SELECT proof_path FROM payments WHERE patient_id = ? AND proof_path IS NOT NULL
-		GROUP BY proof_path HAVING bool_and(status <> 'submitted')`, patientID).Scan(&proofPaths).Error
+		GROUP BY proof_path HAVING bool_and(status <> 'submitted')`, patientID).Find(&proofPaths).Error
 	if err != nil {
 		return nil, fmt.Errorf("list reviewed proofs of patient %s: %w", patientID, err)
 	}

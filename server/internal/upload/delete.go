@@ -42,7 +42,7 @@ func (s *Service) deleteUnclaimedUploads(ctx context.Context) error {
 // deleteUploads deletes the rows that match condition, a constant with one placeholder.
 func deleteUploads(tx *database.Tx, condition string, argument any) error {
 	var paths []string
-	if err := tx.Raw("DELETE FROM uploads WHERE "+condition+" RETURNING path", argument).Scan(&paths).Error; err != nil {
+	if err := tx.Raw("DELETE FROM uploads WHERE "+condition+" RETURNING path", argument).Find(&paths).Error; err != nil {
 		return fmt.Errorf("delete uploads: %w", err)
 	}
 	for chunk := range slices.Chunk(paths, maxPathsPerJob) {
