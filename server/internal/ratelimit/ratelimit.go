@@ -1,4 +1,4 @@
-// Package ratelimit counts actions per key and minute, in this node's memory.
+// Package ratelimit limits the rate and the concurrency of actions per key, in this node's memory.
 package ratelimit
 
 import (

@@ -18,11 +18,14 @@ import (
 	"tammeni.app/server/internal/apperror"
 	"tammeni.app/server/internal/database"
 	"tammeni.app/server/internal/encryption"
+	"tammeni.app/server/internal/ratelimit"
 )
 
 const (
 	// UnclaimedLifetime is how long an image waits for the request that refers to it.
 	UnclaimedLifetime = 48 * time.Hour
+	// MaxConcurrentUploads bounds the memory that one user's unfinished uploads hold on a node.
+	MaxConcurrentUploads = 16
 
 	blobTimeout = 10 * time.Second
 )
@@ -46,11 +49,16 @@ type Service struct {
 	bucket  *blob.Bucket
 	// pixelBudget bounds the memory of concurrent decodes to that of one largest image.
 	pixelBudget *semaphore.Weighted
+	limiter     *ratelimit.ConcurrencyLimiter
 }
 
 // NewService returns a Service and registers its jobs with db.
 func NewService(db *database.DB, keyring *encryption.Keyring, bucket *blob.Bucket) *Service {
-	service := &Service{db: db, keyring: keyring, bucket: bucket, pixelBudget: semaphore.NewWeighted(maxImagePixelCount)}
+	service := &Service{
+		db: db, keyring: keyring, bucket: bucket,
+		pixelBudget: semaphore.NewWeighted(maxImagePixelCount),
+		limiter:     ratelimit.NewConcurrencyLimiter("uploads", MaxConcurrentUploads),
+	}
 	database.RegisterWorker(db, service.deleteBlobs)
 	db.RegisterPeriodicJob("delete_unclaimed_uploads", time.Hour, service.deleteUnclaimedUploads)
 	return service
@@ -59,6 +67,11 @@ func NewService(db *database.DB, keyring *encryption.Keyring, bucket *blob.Bucke
 // Create stores the image in body as an upright JPEG without metadata, and
 // returns its path. It returns invalid_image or image_too_large for a bad body.
 func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, purpose api.UploadPurpose, body io.Reader) (string, error) {
+	if err := s.limiter.Acquire(ownerID.String()); err != nil {
+		return "", err
+	}
+	defer s.limiter.Release(ownerID.String())
+
 	image, err := s.readImage(ctx, body)
 	if err != nil {
 		return "", err
