@@ -23,6 +23,9 @@ const (
 	relayQueueSize = 16384
 	maxBatchSize   = 1024
 
+	// batchInterval is the pause after each batch. Under load it makes the batches fewer and
+	// larger: each costs the database a commit and wakes every node.
+	batchInterval    = 5 * time.Millisecond
 	retryInterval    = 500 * time.Millisecond
 	statementTimeout = 5 * time.Second
 	// pingInterval bounds how long a silently broken listener goes unnoticed.
@@ -118,6 +121,7 @@ func (r *relay) runSendLoop(ctx context.Context) {
 					return
 				}
 			}
+			time.Sleep(batchInterval)
 		case <-ctx.Done():
 		}
 	}
