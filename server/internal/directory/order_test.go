@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strconv"
 	"testing"
 	"time"
 
@@ -68,6 +69,10 @@ func sortByNextStart(rows []freeSlotsRow, now time.Time) []uuid.UUID {
 	slices.SortFunc(rows, func(a, b freeSlotsRow) int {
 		return cmp.Or(cmp.Compare(getNextStart(a), getNextStart(b)), bytes.Compare(a.DoctorID[:], b.DoctorID[:]))
 	})
+	return listRowIDs(rows)
+}
+
+func listRowIDs(rows []freeSlotsRow) []uuid.UUID {
 	ids := make([]uuid.UUID, len(rows))
 	for index, row := range rows {
 		ids[index] = row.DoctorID
@@ -89,4 +94,20 @@ func TestListOf5000DoctorsStaysSortedAsTheClockMoves(t *testing.T) {
 	requireSorted("while the index lags the clock")
 	s.RunPeriodicJobs()
 	requireSorted("after the index advanced")
+}
+
+func TestFilteredListStaysSortedWhateverTheNumberOfMatches(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	rows, patient := insertDoctors(t, s), s.NewPatient()
+	s.Clock.Advance(6 * time.Hour)
+	// Row N gets a fee of N, so max_fee_egp is also the number of matches.
+	require.NoError(t, s.Autocommit().Exec(`
+		UPDATE doctors SET fee_egp = position
+		FROM unnest(?::uuid[]) WITH ORDINALITY AS ordered (id, position) WHERE user_id = id`, pq.Array(listRowIDs(rows))).Error)
+
+	for _, matchCount := range []int{99, 100, 101, 1000} {
+		expectedIDs := sortByNextStart(slices.Clone(rows[:matchCount]), s.Clock.Now())
+		require.Equal(t, expectedIDs, listDoctorIDs(patient, "limit=30&max_fee_egp="+strconv.Itoa(matchCount)))
+	}
 }
