@@ -75,5 +75,6 @@ export async function sendRefund(
   const staff = await createStaff(server);
   await staff.api.post('/staff/refunds/{id}/mark-sent', {
     path: { id: refund.id },
+    body: refund.destination,
   });
 }

@@ -1271,9 +1271,12 @@ paths:
       operationId: listReassignmentCandidates
       tags: [reassignments]
       description: >-
-        Lists verified doctors of the same specialty who are free for the whole interval.
+        Lists verified doctors of the same specialty who are free for the whole interval,
+        most experienced first.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
         '200':
           description: OK

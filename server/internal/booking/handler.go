@@ -189,8 +189,8 @@ func (h *Handler) ListReassignmentCandidates(ctx context.Context, request api.Li
 	if _, err := auth.RequireStaff(ctx); err != nil {
 		return nil, err
 	}
-	candidates, err := h.service.ListCandidates(ctx, request.ID)
-	return api.ListReassignmentCandidates200JSONResponse{Items: candidates}, err
+	candidates, err := h.service.ListCandidates(ctx, request.ID, request.Params)
+	return api.ListReassignmentCandidates200JSONResponse(candidates), err
 }
 
 // ProposeReassignment serves POST /staff/reassignments.

@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,36 +17,6 @@ import (
 )
 
 const actionProposeReassignment audit.Action = "reassignment.propose"
-
-// ListCandidates returns the doctors who could take the appointment, most experienced first.
-func (s *Service) ListCandidates(ctx context.Context, appointmentID uuid.UUID) ([]api.DoctorSummary, error) {
-	tx := s.db.Autocommit(ctx)
-	appointment, err := Get(tx, appointmentID)
-	if err != nil || !appointment.isReassignable(tx.Now) {
-		return []api.DoctorSummary{}, err
-	}
-	calendars, err := listCalendars(tx, appointment.getInterval(),
-		"status = 'verified' AND user_id <> ? AND specialty_id = (SELECT specialty_id FROM doctors WHERE user_id = ?)",
-		appointment.DoctorID, appointment.DoctorID)
-	if err != nil {
-		return nil, err
-	}
-	var doctorIDs []uuid.UUID
-	for _, candidate := range calendars {
-		if candidate.isFree(appointment.getInterval()) {
-			doctorIDs = append(doctorIDs, candidate.DoctorID)
-		}
-	}
-	summaries, err := doctor.GetSummaries(tx, doctorIDs)
-	if err != nil {
-		return nil, err
-	}
-	candidates := slices.AppendSeq([]api.DoctorSummary{}, maps.Values(summaries))
-	slices.SortFunc(candidates, func(a, b api.DoctorSummary) int {
-		return cmp.Or(cmp.Compare(b.YearsExperience, a.YearsExperience), slices.Compare(a.ID[:], b.ID[:]))
-	})
-	return candidates, nil
-}
 
 // Propose offers the patient another doctor. The proposal does not hold that doctor's slot.
 func (s *Service) Propose(ctx context.Context, staffID uuid.UUID, request api.ReassignmentRequest) (api.Reassignment, error) {

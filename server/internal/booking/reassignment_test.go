@@ -2,9 +2,11 @@ package booking_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -236,6 +238,36 @@ func (f reassignmentFixture) newIneligibleDoctors() map[*servertest.Client]api.E
 func TestCandidatesAreVerifiedFreeAndOfTheSameSpecialty(t *testing.T) {
 	f := newReassignmentFixture(t)
 	f.newIneligibleDoctors()
+
+	candidates := servertest.Decode[api.DoctorSummaryList](f.staff.Get("/staff/appointments/" + f.appointment.ID.String() + "/candidates"))
+
+	require.Len(t, candidates.Items, 1)
+	assert.Equal(t, f.colleague.UserID, candidates.Items[0].ID)
+}
+
+func TestCandidatePagesRunFromTheMostExperienced(t *testing.T) {
+	f := newReassignmentFixture(t)
+	senior := f.NewBookableDoctor(func(request *api.CredentialsRequest) { request.YearsExperience = 40 })
+	junior := f.NewBookableDoctor(func(request *api.CredentialsRequest) { request.YearsExperience = 1 })
+	path := "/staff/appointments/" + f.appointment.ID.String() + "/candidates?limit=2"
+
+	firstPage := servertest.Decode[api.DoctorSummaryList](f.staff.Get(path))
+	lastPage := servertest.Decode[api.DoctorSummaryList](f.staff.Get(path + "&cursor=" + *firstPage.NextCursor))
+
+	var listedIDs []uuid.UUID
+	for _, candidate := range slices.Concat(firstPage.Items, lastPage.Items) {
+		listedIDs = append(listedIDs, candidate.ID)
+	}
+	assert.Equal(t, []uuid.UUID{senior.UserID, f.colleague.UserID, junior.UserID}, listedIDs)
+	assert.Nil(t, lastPage.NextCursor)
+}
+
+func TestCandidateIsFoundAfterManyBusyColleagues(t *testing.T) {
+	f := newReassignmentFixture(t)
+	for range 30 {
+		busy := f.NewBookableDoctor(func(request *api.CredentialsRequest) { request.YearsExperience = 40 })
+		busy.SaveAvailability(newAvailability(30, newWindow(time.Friday, "09:00", "10:00")))
+	}
 
 	candidates := servertest.Decode[api.DoctorSummaryList](f.staff.Get("/staff/appointments/" + f.appointment.ID.String() + "/candidates"))
 

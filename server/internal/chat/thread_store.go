@@ -159,7 +159,7 @@ func countUnreadMessages(tx *database.Tx, viewerID uuid.UUID) (int, error) {
 	err := keepListedThreads(selectThreads(tx, viewerID), viewerID).
 		Where("threads.last_sequence_number > "+readSequenceNumberSQL, map[string]any{"viewer": viewerID}).
 		Select("coalesce(sum("+unreadCountSQL+"), 0)::bigint", map[string]any{"viewer": viewerID}).
-		Scan(&unreadCount).Error
+		Find(&unreadCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count unread messages of user %s: %w", viewerID, err)
 	}

@@ -256,6 +256,7 @@ export const staff = {
     doctorAbsentMessage:
       'اقترح طبيبًا آخر. ويمكن للمريض أيضًا أن يلغي ويسترد المبلغ.',
     candidates: 'أطباء متاحون في هذا الوقت',
+    moreCandidates: 'اعرض المزيد من الأطباء',
     noCandidates: 'لا يوجد طبيب آخر من التخصص نفسه متاح في هذا الوقت.',
     propose: 'اقترح',
     proposeLabel: 'اقترح {{doctor}}',

@@ -255,6 +255,7 @@ export const staff = {
     doctorAbsentMessage:
       'Propose another doctor. The patient can also cancel with a refund.',
     candidates: 'Doctors free at this time',
+    moreCandidates: 'Show more doctors',
     noCandidates: 'No other doctor of this specialty is free at this time.',
     propose: 'Propose',
     proposeLabel: 'Propose {{doctor}}',

@@ -129,6 +129,15 @@ function Candidates({
           )
         }
       </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('reassignment.moreCandidates')}
+          isLoading={query.isFetchingNextPage}
+          isDisabled={!isOnline}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
     </>
   );
 }

@@ -64,6 +64,22 @@ test('staff propose another doctor for an absent one', async () => {
   ).toBeOnTheScreen();
 });
 
+test('staff reach the colleagues past the first page', async () => {
+  const { appointment } = await createVisit(server);
+  await createDoctor(server, {
+    credentials: { full_name_en: 'Karim Adel', years_experience: 1 },
+  });
+  await Promise.all(Array.from({ length: 20 }, () => createDoctor(server)));
+  await findByReference(appointment.reference);
+  await pressButton(/Omar Fathy/);
+
+  await pressButton('Show more doctors');
+
+  expect(
+    await screen.findByRole('button', { name: 'Propose Dr. Karim Adel' }),
+  ).toBeOnTheScreen();
+});
+
 test('staff open a partial refund with an amount in Arabic digits', async () => {
   const { patient, appointment } = await createVisit(server);
   await findByReference(appointment.reference);

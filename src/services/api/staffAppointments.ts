@@ -41,13 +41,17 @@ export function useStaffAppointment(
 
 export function useReassignmentCandidates(
   id: string,
-): UseQueryResult<Schemas['DoctorSummary'][]> {
+): UseInfiniteQueryResult<Schemas['DoctorSummary'][]> {
   const api = useApi();
-  return useQuery({
+  return useInfiniteQuery({
+    ...cursorPaging,
     queryKey: [...queryKeys.staff, 'candidates', id],
-    queryFn: async () =>
-      (await api.get('/staff/appointments/{id}/candidates', { path: { id } }))
-        .items,
+    queryFn: ({ pageParam }) =>
+      api.get('/staff/appointments/{id}/candidates', {
+        path: { id },
+        query: { cursor: pageParam },
+      }),
+    select: flattenPages,
   });
 }
 
