@@ -5,6 +5,7 @@ import { createVisit, type TestVisit } from '../../dev/testing/appointments';
 import type { DevServer } from '../../dev/testing/devServer';
 import { createDoctor, createPatient } from '../../dev/testing/users';
 import { createI18n } from '../../src/i18n/createI18n';
+import { openTab, pressButton } from '../support/controls';
 import type { OpenApp } from '../support/fixtures';
 import { expectAudioAndVideo, installMediaProbe } from './mediaProbe';
 import { createNetworkShaper, type ShapeNetwork } from './networkShaper';
@@ -31,18 +32,13 @@ export async function openPreCall(
   i18n: I18n = createI18n('en'),
 ): Promise<void> {
   if (role === 'patient') {
-    await page.getByText(i18n.t('navigation:tabs.Appointments')).click();
+    await openTab(page, i18n.t('navigation:tabs.Appointments'));
   }
   await pressButton(page, i18n.t('call:preCall.join'));
   await page.getByText(i18n.t('call:preCall.title')).waitFor();
 }
 
-/** Presses the button on the topmost screen. */
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export interface PhonePair {
+interface PhonePair {
   visit: TestVisit;
   patientPage: Page;
   doctorPage: Page;

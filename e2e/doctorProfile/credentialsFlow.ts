@@ -1,16 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { i18n as I18n } from 'i18next';
 
-import { clickButton, findControl } from '../support/controls';
+import { findControl, openTab, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { drawSampleDocument, LICENSE_LINES } from './sampleDocument';
 
 export async function openProfileTab(page: Page, i18n: I18n): Promise<void> {
-  await findControl(
-    page,
-    'tab',
-    i18n.t('navigation:tabs.DoctorProfile'),
-  ).click();
+  await openTab(page, i18n.t('navigation:tabs.DoctorProfile'));
 }
 
 export async function fillField(
@@ -39,7 +35,7 @@ export async function fillLicenseStep(page: Page, i18n: I18n): Promise<void> {
     i18n.t('doctorProfile:fields.syndicateNumber'),
     '184203',
   );
-  await clickButton(page, i18n.t('image.choose'));
+  await pressButton(page, i18n.t('image.choose'));
   await uploadLicense(page, i18n);
 }
 
@@ -47,7 +43,7 @@ export async function fillLicenseStep(page: Page, i18n: I18n): Promise<void> {
 export async function uploadLicense(page: Page, i18n: I18n): Promise<void> {
   const buffer = await drawSampleDocument(page, LICENSE_LINES);
   const fileChooserOpened = page.waitForEvent('filechooser');
-  await clickButton(page, i18n.t('image.library'));
+  await pressButton(page, i18n.t('image.library'));
   const fileChooser = await fileChooserOpened;
   const uploadFinished = page.waitForResponse(
     response =>
@@ -86,7 +82,7 @@ export async function pickDateTime(
   label: string,
   value: string,
 ): Promise<void> {
-  await clickButton(page, label);
+  await pressButton(page, label);
   await page.getByTestId('date-time-picker-input').fill(value);
   await page.getByTestId('date-time-picker-confirm').click();
 }

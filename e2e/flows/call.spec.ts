@@ -2,7 +2,6 @@ import {
   joinCall,
   openPhonePair,
   openPreCall,
-  pressButton,
   startCall,
 } from '../call/callFlow';
 import {
@@ -10,6 +9,7 @@ import {
   expectAudioOnly,
   installMediaProbe,
 } from '../call/mediaProbe';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('Audio-only switch, with real throttled media', async ({

@@ -5,9 +5,9 @@ import {
   createPatient,
   createStaff,
 } from '../../dev/testing/users';
-import { openPreCall, pressButton } from '../call/callFlow';
+import { openPreCall } from '../call/callFlow';
 import { expectAudioAndVideo, installMediaProbe } from '../call/mediaProbe';
-import { clickButton, findControl, waitForText } from '../support/controls';
+import { findControl, pressButton, waitForText } from '../support/controls';
 import { test } from '../support/fixtures';
 
 const FIRST_SLOT = { label: /2:00\sPM/, startsAt: '2027-03-07T14:00:00+02:00' };
@@ -21,14 +21,14 @@ test('a patient books and pays, staff confirm, and both sides see and hear each 
     user: await createPatient(server),
     preparePage: page => installMediaProbe(page),
   });
-  await clickButton(patientPage, FIRST_SLOT.label);
+  await pressButton(patientPage, FIRST_SLOT.label);
   await patientPage.getByLabel('Reason for the visit').fill('Palpitations');
-  await clickButton(patientPage, 'Confirm and hold this time');
+  await pressButton(patientPage, 'Confirm and hold this time');
   await sendReceipt(patientPage);
 
   const staffPage = await openApp({ user: await createStaff(server) });
-  await clickButton(staffPage, /Omar Fathy/);
-  await clickButton(staffPage, 'Confirm payment');
+  await pressButton(staffPage, /Omar Fathy/);
+  await pressButton(staffPage, 'Confirm payment');
   await waitForText(patientPage, 'Payment confirmed');
 
   await server.setClock(FIRST_SLOT.startsAt);
@@ -46,9 +46,9 @@ test('a patient books and pays, staff confirm, and both sides see and hear each 
 });
 
 async function sendReceipt(page: Page): Promise<void> {
-  await clickButton(page, 'Choose a screenshot or take a photo');
+  await pressButton(page, 'Choose a screenshot or take a photo');
   const fileChooserOpened = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose from your photos');
+  await pressButton(page, 'Choose from your photos');
   const fileChooser = await fileChooserOpened;
   await fileChooser.setFiles({
     name: 'receipt.png',
@@ -59,6 +59,6 @@ async function sendReceipt(page: Page): Promise<void> {
   await page
     .getByLabel('Your InstaPay address or number')
     .fill('omar@instapay');
-  await clickButton(page, 'Send receipt');
+  await pressButton(page, 'Send receipt');
   await waitForText(page, 'We have your receipt');
 }

@@ -1,20 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import { createThread } from '../../dev/testing/threads';
-import { clickButton, findControl } from '../support/controls';
+import { openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const QUESTION = 'آخد الدوا قبل الفطار ولا بعده؟ 🙏';
 const ANSWER = 'خذ Panadol 500 mg مرتين يوميا.';
 
 async function openThread(page: Page, participantName: string): Promise<void> {
-  await findControl(page, 'tab', 'الرسائل').click();
-  await clickButton(page, new RegExp(`${participantName}.*ابدأ المحادثة`));
+  await openTab(page, 'الرسائل');
+  await pressButton(page, new RegExp(`${participantName}.*ابدأ المحادثة`));
 }
 
 async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'اكتب رسالة' }).fill(text);
-  await clickButton(page, 'إرسال');
+  await pressButton(page, 'إرسال');
 }
 
 test('a patient asks, and the doctor reads and answers', async ({

@@ -18,16 +18,17 @@ import {
   type TestUser,
 } from '../../dev/testing/users';
 import { encodePressData } from '../../src/services/notifications/pressData';
+import { createCaptureSteps } from '../support/captureSteps';
 import {
-  clickButton,
   findControl,
+  openTab,
+  pressButton,
   setOnline,
   waitForText,
 } from '../support/controls';
 import { failRequests, stallRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 const APPOINTMENT_LIST = /\/appointments\?/;
 
@@ -37,7 +38,7 @@ async function openList(
   preparePage?: (page: Page) => Promise<void>,
 ): Promise<Page> {
   const page = await openApp({ user, preparePage });
-  await findControl(page, 'tab', t('navigation:tabs.Appointments')).click();
+  await openTab(page, t('navigation:tabs.Appointments'));
   return page;
 }
 
@@ -48,8 +49,8 @@ async function openDetail(
 ): Promise<Page> {
   const { t } = context.i18n;
   const page = await openList(context, user);
-  await findControl(page, 'tab', t(`appointments:list.${scope}`)).click();
-  await clickButton(page, t('actions.details'));
+  await openTab(page, t(`appointments:list.${scope}`));
+  await pressButton(page, t('actions.details'));
   await waitForText(page, t('appointments:labels.reference'));
   return page;
 }
@@ -59,8 +60,8 @@ async function reopenDetail(
   { i18n: { t } }: ScenarioContext,
   page: Page,
 ): Promise<void> {
-  await clickButton(page, t('actions.back'));
-  await clickButton(page, t('actions.details'));
+  await pressButton(page, t('actions.back'));
+  await pressButton(page, t('actions.details'));
 }
 
 defineScenario('list', async context => {
@@ -97,7 +98,7 @@ defineScenario('list', async context => {
   await waitForText(page, t('appointments:actions.join'));
   await capture(page, 'list');
 
-  await findControl(page, 'tab', t('appointments:list.past')).click();
+  await openTab(page, t('appointments:list.past'));
   await setOnline(page, false);
   await waitForText(page, t('offline.banner'));
   await capture(page, 'list-past-offline');
@@ -123,7 +124,7 @@ defineScenario('list without data', async context => {
   await capture(failed, 'list-error');
 
   await failed.unroute(APPOINTMENT_LIST);
-  await clickButton(failed, t('actions.retry'));
+  await pressButton(failed, t('actions.retry'));
   await waitForText(failed, t('appointments:empty.none.title'));
   await capture(failed, 'list-empty');
 });
@@ -132,7 +133,7 @@ defineScenario('detail and reschedule without data', async context => {
   const { t } = context.i18n;
   const { patient, appointment } = await createVisit(context.server);
   const page = await context.openApp({ user: patient });
-  const steps = createSteps(context, page);
+  const steps = createCaptureSteps(context, page);
   const pressData = encodePressData({
     kind: 'hour_before',
     appointment_id: appointment.id,
@@ -153,7 +154,7 @@ defineScenario('detail and reschedule without data', async context => {
   );
   await steps.captureLoadingAndError('reschedule', /\/slots$/, async () => {
     await openFromReminder();
-    await clickButton(page, t('appointments:menu.reschedule'));
+    await pressButton(page, t('appointments:menu.reschedule'));
   });
 });
 
@@ -203,10 +204,10 @@ defineScenario('visit', async context => {
   const page = await openDetail(context, visit.patient);
   await capture(page, 'detail-confirmed');
 
-  await clickButton(page, t('appointments:menu.cancel'));
+  await pressButton(page, t('appointments:menu.cancel'));
   await waitForText(page, t('appointments:changeBlocked.title'));
   await capture(page, 'sheet-change-blocked');
-  await clickButton(page, t('appointments:changeBlocked.dismiss'));
+  await pressButton(page, t('appointments:changeBlocked.dismiss'));
 
   await server.setClock(DEFAULT_START);
   await reopenDetail(context, page);
@@ -269,7 +270,7 @@ defineScenario('doctor absence', async context => {
   await waitForText(page, t('appointments:proposal.title'));
   await capture(page, 'detail-proposal');
 
-  await clickButton(page, t('appointments:proposal.accept'));
+  await pressButton(page, t('appointments:proposal.accept'));
   await waitForText(page, t('appointments:stages.confirmed.title'));
   await capture(page, 'detail-proposal-accepted');
 });
@@ -282,7 +283,7 @@ defineScenario('reschedule', async context => {
   } = context;
   const { patient, doctor, appointment } = await createVisit(server);
   const page = await openDetail(context, patient);
-  await clickButton(page, t('appointments:menu.reschedule'));
+  await pressButton(page, t('appointments:menu.reschedule'));
   await waitForText(page, t('doctors:slots.title'));
   await capture(page, 'reschedule');
 
@@ -294,7 +295,7 @@ defineScenario('reschedule', async context => {
     status: 'pending_payment',
     startsAt: '2027-03-07T15:00:00+02:00',
   });
-  await clickButton(page, t('appointments:reschedule.confirm', { time: '' }));
+  await pressButton(page, t('appointments:reschedule.confirm', { time: '' }));
   await waitForText(page, t('errors:codes.slot_taken'));
   await capture(page, 'reschedule-taken');
 
@@ -316,25 +317,25 @@ defineScenario('cancel and refund', async context => {
     reason: SAMPLE_VISIT_TEXT[locale].reasons[0],
   });
   const page = await openDetail(context, visit.patient);
-  await clickButton(page, t('appointments:menu.cancel'));
+  await pressButton(page, t('appointments:menu.cancel'));
   await waitForText(page, t('appointments:cancel.title'));
   await capture(page, 'sheet-cancel');
 
-  await clickButton(page, t('appointments:cancel.confirm'));
+  await pressButton(page, t('appointments:cancel.confirm'));
   await waitForText(page, t('appointments:refund.addDestination'));
   await capture(page, 'refund-due');
 
-  await clickButton(page, t('actions.back'));
+  await pressButton(page, t('actions.back'));
   await waitForText(page, t('appointments:empty.upcoming.title'));
   await capture(page, 'list-refund-reminder');
-  await clickButton(page, t('appointments:refund.addDestination'));
+  await pressButton(page, t('appointments:refund.addDestination'));
   await waitForText(page, t('appointments:stages.cancelled.title'));
 
-  await clickButton(page, t('appointments:refund.addDestination'));
+  await pressButton(page, t('appointments:refund.addDestination'));
   await page.getByLabel(t('payment:ownAddress.instapay')).fill('omar@instapay');
   await capture(page, 'refund-destination');
 
-  await clickButton(page, t('actions.save'));
+  await pressButton(page, t('actions.save'));
   await waitForText(page, t('appointments:refund.waiting'));
   await sendRefund(server, visit);
   await waitForText(page, t('appointments:refund.title.sent'));

@@ -4,10 +4,11 @@ import {
   createUser,
   signIn,
 } from '../../dev/testing/users';
+import { createCaptureSteps } from '../support/captureSteps';
+import { openTab, pressButton, setOnline } from '../support/controls';
 import { failRequests, stallRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 const SIGN_IN_ROUTE = /\/auth\/google$/;
 const PROFILE_ROUTE = /\/me\/patient-profile$/;
@@ -15,17 +16,17 @@ const PROFILE_ROUTE = /\/me\/patient-profile$/;
 defineScenario('welcome', async context => {
   const { openApp, i18n } = context;
   const page = await openApp();
-  const { press, setOnline, captureText } = createSteps(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   const googleLabel = i18n.t('auth:welcome.continueWith.google');
   const startSignIn = async (): Promise<void> => {
-    await press(googleLabel);
-    await press('New sample user');
+    await pressButton(page, googleLabel);
+    await pressButton(page, 'New sample user');
   };
   await captureText('01-welcome', googleLabel);
 
-  await setOnline(false);
+  await setOnline(page, false);
   await captureText('02-welcome-offline', i18n.t('auth:welcome.offline'));
-  await setOnline(true);
+  await setOnline(page, true);
 
   await failRequests(page, SIGN_IN_ROUTE, {
     status: 503,
@@ -46,7 +47,7 @@ defineScenario('session', async context => {
   const { server, openApp, i18n } = context;
   const user = await createPatient(server);
   const page = await openApp({ user });
-  const { press, openTab, captureText } = createSteps(context, page);
+  const { captureText } = createCaptureSteps(context, page);
 
   await page.route(/\/care-team$/, route =>
     route.fulfill({
@@ -54,7 +55,7 @@ defineScenario('session', async context => {
       json: { items: [null] },
     }),
   );
-  await openTab(i18n.t('navigation:tabs.Record'));
+  await openTab(page, i18n.t('navigation:tabs.Record'));
   await captureText('05-crash', i18n.t('navigation:crash.message'));
 
   await failRequests(page, /\/me$/, { status: 401, code: 'unauthenticated' });
@@ -69,20 +70,20 @@ defineScenario('session', async context => {
   );
   await page.reload();
   await captureText('07-session-unreadable', i18n.t('auth:unreadable.title'));
-  await press(i18n.t('auth:unreadable.signInAgain'));
+  await pressButton(page, i18n.t('auth:unreadable.signInAgain'));
 });
 
 defineScenario('role choice', async context => {
   const { server, openApp, i18n } = context;
   const page = await openApp({ user: await signIn(server) });
-  const { press, captureText } = createSteps(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   await captureText('08-role', i18n.t('auth:role.subtitle'));
 
   await page.getByRole('radio').first().click();
   await captureText('09-role-selected', i18n.t('actions.continue'));
 
   await failRequests(page, /\/me$/);
-  await press(i18n.t('actions.continue'));
+  await pressButton(page, i18n.t('actions.continue'));
   await captureText('10-role-error', i18n.t('errors:codes.internal_error'));
 });
 
@@ -90,14 +91,16 @@ defineScenario('patient profile', async context => {
   const { server, openApp, i18n, locale } = context;
   await createDoctor(server);
   const page = await openApp({ user: await createUser(server, 'patient') });
-  const { press, openTab, setOnline, captureText, captureLoadingAndError } =
-    createSteps(context, page);
+  const { captureText, captureLoadingAndError } = createCaptureSteps(
+    context,
+    page,
+  );
   const saveLabel = i18n.t('auth:profile.saveAndContinue');
 
-  await press(/2:30|٢:٣٠/);
+  await pressButton(page, /2:30|٢:٣٠/);
   await captureText('11-profile-setup', saveLabel);
 
-  await press(saveLabel);
+  await pressButton(page, saveLabel);
   await captureText(
     '12-profile-invalid',
     i18n.t('errors:fields.consent_required'),
@@ -106,7 +109,7 @@ defineScenario('patient profile', async context => {
   await page
     .getByLabel(i18n.t('auth:profile.fullName'))
     .fill(SAMPLE_VISIT_TEXT[locale].patientNames[0]);
-  await press(i18n.t('auth:profile.birthDate'));
+  await pressButton(page, i18n.t('auth:profile.birthDate'));
   await page.getByTestId('date-time-picker-input').fill('1974-05-12');
   await page.getByTestId('date-time-picker-confirm').click();
   await page
@@ -114,33 +117,36 @@ defineScenario('patient profile', async context => {
     .click();
   await page.getByLabel(i18n.t('auth:profile.phone')).fill('01012345678');
   await page.getByRole('checkbox').click();
-  await setOnline(false);
+  await setOnline(page, false);
   await captureText('13-profile-offline', i18n.t('offline.action'));
-  await setOnline(true);
+  await setOnline(page, true);
 
-  await press(i18n.t('actions.back'));
+  await pressButton(page, i18n.t('actions.back'));
   await captureText('14-profile-discard', i18n.t('discard.title'));
-  await press(i18n.t('discard.cancel'));
+  await pressButton(page, i18n.t('discard.cancel'));
 
   await failRequests(page, PROFILE_ROUTE);
-  await press(saveLabel);
+  await pressButton(page, saveLabel);
   await captureText(
     '15-profile-save-error',
     i18n.t('errors:codes.internal_error'),
   );
   await page.unroute(PROFILE_ROUTE);
-  await Promise.all([page.waitForResponse(PROFILE_ROUTE), press(saveLabel)]);
+  await Promise.all([
+    page.waitForResponse(PROFILE_ROUTE),
+    pressButton(page, saveLabel),
+  ]);
 
   const openEditor = async (): Promise<void> => {
-    await openTab(i18n.t('navigation:tabs.Settings'));
-    await press(i18n.t('settings:editProfile'));
+    await openTab(page, i18n.t('navigation:tabs.Settings'));
+    await pressButton(page, i18n.t('settings:editProfile'));
   };
   await captureLoadingAndError('16-profile-edit', PROFILE_ROUTE, openEditor);
   await openEditor();
   await captureText('17-profile-edit', i18n.t('auth:profile.birthDateHint'));
 
   await stallRequests(page, PROFILE_ROUTE);
-  await press(i18n.t('actions.save'));
+  await pressButton(page, i18n.t('actions.save'));
   await captureText(
     '18-profile-submitting',
     i18n.t('auth:profile.birthDateHint'),

@@ -3,8 +3,8 @@ import { createDoctor } from '../../dev/testing/users';
 import { getWeekdayName } from '../../src/utils/time';
 import { openProfileTab, pickDateTime } from '../doctorProfile/credentialsFlow';
 import {
-  clickButton,
-  findControl,
+  openTab,
+  pressButton,
   setOnline,
   waitForText,
 } from '../support/controls';
@@ -24,12 +24,12 @@ defineScenario(
     await openProfileTab(page, i18n);
     await waitForText(page, t('completion.needsHours'));
     await capture(page, 'profile-without-hours');
-    await clickButton(page, t('actions.setHours'));
+    await pressButton(page, t('actions.setHours'));
     await waitForText(page, t('availability.intro'));
     await capture(page, 'hours-empty');
 
     await page.getByRole('switch', { name: day }).click();
-    await clickButton(page, t('availability.addLabel', { day }));
+    await pressButton(page, t('availability.addLabel', { day }));
     await pickDateTime(page, t('availability.end', { day }), '01:00');
     await waitForText(page, i18n.t('errors:fields.windows_overlap'));
     await capture(page, 'hours-overlap');
@@ -41,12 +41,12 @@ defineScenario(
       .click();
     await page.getByTestId('date-time-picker-input').fill('01:00');
     await page.getByTestId('date-time-picker-confirm').click();
-    await clickButton(page, t('availability.copy.title', { day }));
+    await pressButton(page, t('availability.copy.title', { day }));
     await page
       .getByRole('checkbox', { name: getWeekdayName(1, 'dddd', locale) })
       .click();
     await capture(page, 'hours-copy');
-    await clickButton(page, t('availability.copy.confirm'));
+    await pressButton(page, t('availability.copy.confirm'));
     await capture(page, 'hours');
 
     await page
@@ -66,26 +66,26 @@ defineScenario('time off', async ({ server, openApp, i18n, capture }) => {
     preparePage: newPage => stallRequests(newPage, /\/me\/availability$/),
   });
   await openProfileTab(page, i18n);
-  await clickButton(page, t('menu.availabilityDescription'));
+  await pressButton(page, t('menu.availabilityDescription'));
   await capture(page, 'hours-loading');
 
   await page.unrouteAll();
   await page.reload();
   await openProfileTab(page, i18n);
-  await clickButton(page, t('menu.timeOffDescription'));
+  await pressButton(page, t('menu.timeOffDescription'));
   await waitForText(page, t('timeOff.emptyTitle'));
   await capture(page, 'time-off-empty');
 
   await pickDateTime(page, t('timeOff.firstDay'), '2027-03-08');
   await pickDateTime(page, t('timeOff.lastDay'), '2027-03-11');
-  await clickButton(page, t('timeOff.add'));
+  await pressButton(page, t('timeOff.add'));
   await waitForText(page, t('affected.title'));
   await capture(page, 'time-off-affected');
 
-  await clickButton(page, t('affected.confirm'));
+  await pressButton(page, t('affected.confirm'));
   await waitForText(page, t('timeOff.dayCount', { count: 4 }));
   await capture(page, 'time-off');
-  await clickButton(page, t('timeOff.removeLabel', { dates: '' }));
+  await pressButton(page, t('timeOff.removeLabel', { dates: '' }));
   await capture(page, 'time-off-remove');
 });
 
@@ -96,10 +96,10 @@ defineScenario('no credentials', async ({ server, openApp, i18n, capture }) => {
     preparePage: newPage => failRequests(newPage, /\/me\/credentials$/),
   });
   await waitForText(page, i18n.t('errors:codes.internal_error'));
-  await findControl(page, 'tab', i18n.t('navigation:tabs.Schedule')).click();
+  await openTab(page, i18n.t('navigation:tabs.Schedule'));
   await waitForText(page, i18n.t('schedule:empty.setHours'));
   await page.unrouteAll();
-  await clickButton(page, i18n.t('schedule:empty.setHours'));
+  await pressButton(page, i18n.t('schedule:empty.setHours'));
   await waitForText(
     page,
     i18n.t('doctorProfile:availability.credentialsFirstTitle'),

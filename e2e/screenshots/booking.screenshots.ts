@@ -1,11 +1,11 @@
 import { changeFee } from '../../dev/testing/appointmentChanges';
 import { createVisit } from '../../dev/testing/appointments';
 import { createDoctor, createPatient } from '../../dev/testing/users';
-import { clickButton, setOnline, waitForText } from '../support/controls';
+import { createCaptureSteps } from '../support/captureSteps';
+import { pressButton, setOnline, waitForText } from '../support/controls';
 import { stallRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 const FIRST_SLOT = /2:00|٢:٠٠/;
 
@@ -15,7 +15,7 @@ defineScenario(
     const doctor = await createDoctor(server);
     await server.setClock('2027-03-07T20:00:00+02:00');
     const page = await openApp({ user: await createPatient(server) });
-    await clickButton(page, FIRST_SLOT);
+    await pressButton(page, FIRST_SLOT);
     await waitForText(page, t('booking:confirm'));
     await capture(page, 'confirm');
 
@@ -27,27 +27,27 @@ defineScenario(
       status: 'pending_payment',
       startsAt: '2027-03-08T14:00:00+02:00',
     });
-    await clickButton(page, t('booking:confirm'));
+    await pressButton(page, t('booking:confirm'));
     await waitForText(page, t('errors:codes.slot_taken'));
     await capture(page, 'slot-taken');
 
-    await clickButton(page, t('booking:chooseAnotherTime'));
+    await pressButton(page, t('booking:chooseAnotherTime'));
     await waitForText(page, t('booking:freeTimes'));
     await capture(page, 'slot-taken-picker');
 
-    await clickButton(page, /6:00|٦:٠٠/);
+    await pressButton(page, /6:00|٦:٠٠/);
     await setOnline(page, false);
     await waitForText(page, t('booking:offline'));
     await capture(page, 'offline');
     await setOnline(page, true);
 
-    await clickButton(page, t('actions.back'));
+    await pressButton(page, t('actions.back'));
     await waitForText(page, t('discard.title'));
     await capture(page, 'discard');
-    await clickButton(page, t('discard.cancel'));
+    await pressButton(page, t('discard.cancel'));
 
     await stallRequests(page, /\/appointments$/);
-    await clickButton(page, t('booking:confirm'));
+    await pressButton(page, t('booking:confirm'));
     await capture(page, 'submitting');
   },
 );
@@ -57,12 +57,12 @@ defineScenario(
   async ({ server, openApp, i18n: { t }, capture }) => {
     const doctor = await createDoctor(server);
     const page = await openApp({ user: await createPatient(server) });
-    await clickButton(page, FIRST_SLOT);
+    await pressButton(page, FIRST_SLOT);
     await waitForText(page, t('booking:tooCloseToChange'));
     await capture(page, 'too-close-to-change');
 
     await changeFee(doctor, 500);
-    await clickButton(page, t('booking:confirm'));
+    await pressButton(page, t('booking:confirm'));
     await waitForText(page, /EGP 500|٥٠٠ ج/);
     await capture(page, 'fee-changed');
   },
@@ -73,7 +73,7 @@ defineScenario(
   async ({ server, openApp, i18n: { t }, capture }) => {
     await createDoctor(server);
     const page = await openApp({ user: await createPatient(server) });
-    await clickButton(page, FIRST_SLOT);
+    await pressButton(page, FIRST_SLOT);
     await waitForText(page, t('payment:lateConfirmation.title'));
     await capture(page, 'out-of-hours');
   },
@@ -87,9 +87,9 @@ defineScenario('confirm without data', async context => {
   });
   await waitForText(page, FIRST_SLOT);
 
-  await createSteps(context, page).captureLoadingAndError(
+  await createCaptureSteps(context, page).captureLoadingAndError(
     'confirm',
     /\/doctors\/[\w-]+$/,
-    () => clickButton(page, FIRST_SLOT),
+    () => pressButton(page, FIRST_SLOT),
   );
 });

@@ -5,7 +5,9 @@ import { addMinutes } from '../../dev/testing/appointments';
 import { createPatient } from '../../dev/testing/users';
 import type { Permission } from '../../src/services/device/permissions';
 import { encodePressData } from '../../src/services/notifications/pressData';
-import { createDueVisit, openPreCall, pressButton } from '../call/callFlow';
+import { createDueVisit, openPreCall } from '../call/callFlow';
+import { createCaptureSteps } from '../support/captureSteps';
+import { openTab, pressButton, setOnline } from '../support/controls';
 import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
 
@@ -40,13 +42,6 @@ function blockPermission(page: Page, permission: Permission): Promise<void> {
   );
 }
 
-function createCapture({ capture }: ScenarioContext, page: Page) {
-  return async (stateName: string, visibleText: string): Promise<void> => {
-    await page.getByText(visibleText).last().waitFor();
-    await capture(page, stateName);
-  };
-}
-
 defineScenario('pre-call check', async context => {
   const { server, i18n } = context;
   const { visit, page } = await openScriptedPreCall(
@@ -54,32 +49,29 @@ defineScenario('pre-call check', async context => {
     'patient',
     newPage => stallRequests(newPage, CHECK_ROUTE),
   );
-  const captureWithText = createCapture(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   // The app learns the server's time from responses, and a connectivity change causes some.
   const setClock = async (instant: string | number): Promise<void> => {
     await server.setClock(instant);
-    await page.evaluate(() => window.preview.connectivity.setOnline(true));
+    await setOnline(page, true);
   };
   const reopen = async (): Promise<void> => {
     await pressButton(page, i18n.t('actions.back'));
     await pressButton(page, i18n.t('call:preCall.join'));
   };
-  await captureWithText('01-checking', i18n.t('call:devices.checking'));
+  await captureText('01-checking', i18n.t('call:devices.checking'));
 
   await page.unroute(CHECK_ROUTE);
   await blockPermission(page, 'camera');
   await reopen();
-  await captureWithText(
-    '04-camera-denied',
-    i18n.t('call:permission.cameraTitle'),
-  );
+  await captureText('04-camera-denied', i18n.t('call:permission.cameraTitle'));
 
   await blockPermission(page, 'microphone');
   await reopen();
-  await captureWithText('05-both-denied', i18n.t('call:permission.bothTitle'));
+  await captureText('05-both-denied', i18n.t('call:permission.bothTitle'));
 
-  await page.evaluate(() => window.preview.connectivity.setOnline(false));
-  await captureWithText('06-offline', i18n.t('call:preCall.offline'));
+  await setOnline(page, false);
+  await captureText('06-offline', i18n.t('call:preCall.offline'));
 
   await page.evaluate(() => {
     window.preview.connectivity.setOnline(true);
@@ -88,7 +80,7 @@ defineScenario('pre-call check', async context => {
   });
   await reopen();
   await setClock(addMinutes(visit.appointment.starts_at, -30));
-  await captureWithText(
+  await captureText(
     '07-not-open',
     i18n.t('call:preCall.opensAt', { time: '' }).trim(),
   );
@@ -97,20 +89,17 @@ defineScenario('pre-call check', async context => {
   await visit.doctor.api.post('/appointments/{id}/join', {
     path: { id: visit.appointment.id },
   });
-  await captureWithText(
+  await captureText(
     '02-doctor-waiting',
     i18n.t('call:preCall.otherWaiting', { name: '' }).trim(),
   );
 
   await pressButton(page, i18n.t('call:controls.mute'));
   await pressButton(page, i18n.t('call:controls.cameraOff'));
-  await captureWithText(
-    '03-muted-camera-off',
-    i18n.t('call:preCall.previewOff'),
-  );
+  await captureText('03-muted-camera-off', i18n.t('call:preCall.previewOff'));
 
   await setClock(addMinutes(visit.appointment.join_closes_at, 1));
-  await captureWithText('07-closed', i18n.t('call:preCall.closed'));
+  await captureText('07-closed', i18n.t('call:preCall.closed'));
 });
 
 defineScenario('connection check', async context => {
@@ -119,11 +108,11 @@ defineScenario('connection check', async context => {
     user: await createPatient(server),
     parameters: { call: 'scripted' },
   });
-  const captureWithText = createCapture(context, page);
-  await page.getByText(i18n.t('navigation:tabs.Settings')).click();
+  const { captureText } = createCaptureSteps(context, page);
+  await openTab(page, i18n.t('navigation:tabs.Settings'));
   await failRequests(page, CHECK_ROUTE);
   await page.getByText(i18n.t('settings:connectionCheck')).click();
-  await captureWithText('08-unreachable', i18n.t('call:preCall.unreachable'));
+  await captureText('08-unreachable', i18n.t('call:preCall.unreachable'));
 
   await page.route(CHECK_ROUTE, route =>
     route.fulfill({
@@ -132,22 +121,22 @@ defineScenario('connection check', async context => {
     }),
   );
   await pressButton(page, i18n.t('call:preCall.checkAgain'));
-  await captureWithText('09-poor', i18n.t('call:preCall.weakConnection'));
+  await captureText('09-poor', i18n.t('call:preCall.weakConnection'));
 });
 
 defineScenario('a call', async context => {
   const { i18n } = context;
   const { page, call } = await openScriptedPreCall(context, 'patient');
-  const captureWithText = createCapture(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   await call.evaluate(service => (service.isOtherSideWaiting = false));
   await pressButton(page, i18n.t('call:preCall.join'));
-  await captureWithText(
+  await captureText(
     '11-waiting-for-doctor',
     i18n.t('call:stage.waitingForDoctorHint', { context: 'female' }),
   );
 
   await call.evaluate(service => service.joinOtherSide());
-  await captureWithText('14-connected', i18n.t('call:quality.good'));
+  await captureText('14-connected', i18n.t('call:quality.good'));
 
   await call.evaluate(service => {
     service.setNetwork('fair');
@@ -155,7 +144,7 @@ defineScenario('a call', async context => {
   });
   await pressButton(page, i18n.t('call:controls.mute'));
   await pressButton(page, i18n.t('call:controls.speakerOff'));
-  await captureWithText('15-muted-camera-off', i18n.t('call:quality.fair'));
+  await captureText('15-muted-camera-off', i18n.t('call:quality.fair'));
   await pressButton(page, i18n.t('call:controls.unmute'));
   await pressButton(page, i18n.t('call:controls.speakerOn'));
 
@@ -166,69 +155,66 @@ defineScenario('a call', async context => {
     });
     service.remoteSession?.setInBackground(true);
   });
-  await captureWithText('16-camera-paused', i18n.t('call:stage.cameraPaused'));
+  await captureText('16-camera-paused', i18n.t('call:stage.cameraPaused'));
 
   await call.evaluate(service => {
     service.remoteSession?.setInBackground(false);
     service.setNetwork('poor');
   });
-  await captureWithText(
-    '17-audio-only-prompt',
-    i18n.t('call:suggestion.title'),
-  );
+  await captureText('17-audio-only-prompt', i18n.t('call:suggestion.title'));
 
   await call.evaluate(service => service.setNetwork('congested'));
-  await captureWithText(
+  await captureText(
     '18-video-suspended',
     i18n.t('call:stage.videoSuspendedHint'),
   );
 
   await pressButton(page, i18n.t('call:controls.audioOnly'));
-  await captureWithText('19-audio-only', i18n.t('call:stage.audioOnlyHint'));
+  await captureText('19-audio-only', i18n.t('call:stage.audioOnlyHint'));
 
   await blockPermission(page, 'camera');
   await pressButton(page, i18n.t('call:controls.cameraOn'));
-  await captureWithText(
+  await captureText(
     '20-camera-denied',
     i18n.t('call:permission.inCallMessage'),
   );
   await pressButton(page, i18n.t('actions.cancel'));
 
   await call.evaluate(service => service.remoteSession?.hangUp());
-  await captureWithText(
+  await captureText(
     '23-other-side-left',
     i18n.t('call:stage.leftHint', { context: 'female' }),
   );
 
   await pressButton(page, i18n.t('call:controls.hangUp'));
-  await captureWithText('24-ended', i18n.t('call:ended.hungUp.title'));
+  await captureText('24-ended', i18n.t('call:ended.hungUp.title'));
 });
 
 defineScenario('a call that fails', async context => {
   const { i18n } = context;
   const { page, call } = await openScriptedPreCall(context, 'doctor');
-  const captureWithText = createCapture(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   const rejoin = (): Promise<void> =>
     pressButton(page, i18n.t('call:ended.rejoin'));
   await call.evaluate(service => (service.isOtherSideWaiting = false));
   await stallRequests(page, JOIN_ROUTE);
   await pressButton(page, i18n.t('call:preCall.join'));
-  await captureWithText('10-joining', i18n.t('call:stage.joining'));
-  await captureWithText('27-join-failed', i18n.t('call:ended.joinFailedTitle'));
+  await captureText('10-joining', i18n.t('call:stage.joining'));
+  await captureText('27-join-failed', i18n.t('call:ended.joinFailedTitle'));
   await page.unroute(JOIN_ROUTE);
 
   await call.evaluate(
     service => (service.local.webRtc.failingDevice = 'audio'),
   );
   await rejoin();
-  await captureWithText(
+  await captureText(
     '28-microphone-failed',
     i18n.t('call:ended.microphoneFailed.title'),
   );
 
   await call.evaluate(service => (service.local.webRtc.failingDevice = null));
   await rejoin();
-  await captureWithText(
+  await captureText(
     '12-waiting-for-patient',
     i18n.t('call:stage.waiting', { name: 'Omar Fathy' }),
   );
@@ -237,7 +223,7 @@ defineScenario('a call that fails', async context => {
     service.local.webRtc.setNetwork('offline');
     service.joinOtherSide();
   });
-  await captureWithText(
+  await captureText(
     '13-connecting',
     i18n.t('call:stage.connecting', { name: 'Omar Fathy' }),
   );
@@ -249,14 +235,14 @@ defineScenario('a call that fails', async context => {
     data => window.preview.localNotifications.pressNotification({ data }),
     encodePressData({ kind: 'reassigned_from_you' }),
   );
-  await captureWithText('29-leave-confirmation', i18n.t('call:leave.title'));
+  await captureText('29-leave-confirmation', i18n.t('call:leave.title'));
   await pressButton(page, i18n.t('call:leave.stay'));
 
   await call.evaluate(service => service.setNetwork('offline'));
-  await captureWithText('21-reconnecting', i18n.t('call:stage.reconnecting'));
+  await captureText('21-reconnecting', i18n.t('call:stage.reconnecting'));
 
   await page.clock.fastForward(60_000);
-  await captureWithText('22-dropped', i18n.t('call:ended.dropped.title'));
+  await captureText('22-dropped', i18n.t('call:ended.dropped.title'));
 
   await call.evaluate(service => {
     service.setNetwork('good');
@@ -265,28 +251,22 @@ defineScenario('a call that fails', async context => {
   await rejoin();
   await page.getByTestId('remote-video').waitFor();
   await call.evaluate(service => service.joinFromSecondDevice());
-  await captureWithText('25-replaced', i18n.t('call:ended.replaced.title'));
+  await captureText('25-replaced', i18n.t('call:ended.replaced.title'));
 
   await call.evaluate(service => (service.local.socket.isVisitClosed = true));
   await rejoin();
-  await captureWithText(
-    '26-visit-closed',
-    i18n.t('call:ended.visitClosed.title'),
-  );
+  await captureText('26-visit-closed', i18n.t('call:ended.visitClosed.title'));
 });
 
 defineScenario('a call that is cut short', async context => {
   const { server, i18n } = context;
   const { visit, page, call } = await openScriptedPreCall(context, 'patient');
-  const captureWithText = createCapture(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   await pressButton(page, i18n.t('call:preCall.join'));
   await page.getByTestId('remote-video').waitFor();
 
   await call.evaluate(service => service.local.startCall('patient').hangUp());
-  await captureWithText(
-    '30-superseded',
-    i18n.t('call:ended.superseded.message'),
-  );
+  await captureText('30-superseded', i18n.t('call:ended.superseded.message'));
 
   await pressButton(page, i18n.t('call:ended.rejoin'));
   await page.getByTestId('remote-video').waitFor();
@@ -294,7 +274,7 @@ defineScenario('a call that is cut short', async context => {
   await page.getByText(i18n.t('call:stage.reconnecting')).waitFor();
   await server.setClock(addMinutes(visit.appointment.ends_at, 60));
   await page.clock.fastForward('02:00:00');
-  await captureWithText(
+  await captureText(
     '31-dropped-too-late',
     i18n.t('call:ended.droppedLate.message'),
   );

@@ -7,7 +7,7 @@ import {
   fillPracticeStep,
   openProfileTab,
 } from '../doctorProfile/credentialsFlow';
-import { clickButton, setOnline, waitForText } from '../support/controls';
+import { pressButton, setOnline, waitForText } from '../support/controls';
 import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario } from '../support/scenarios';
 
@@ -18,11 +18,11 @@ defineScenario('stepper', async ({ server, openApp, i18n, capture }) => {
   const page = await openApp({
     user: await createDoctor(server, { status: 'draft' }),
   });
-  const openNextStep = () => clickButton(page, i18n.t('actions.continue'));
+  const openNextStep = () => pressButton(page, i18n.t('actions.continue'));
   await waitForText(page, t('actions.start'));
   await capture(page, 'profile-new');
 
-  await clickButton(page, t('actions.start'));
+  await pressButton(page, t('actions.start'));
   await openNextStep();
   await waitForText(page, i18n.t('errors:fields.required'));
   await capture(page, 'step-1-invalid');
@@ -31,7 +31,7 @@ defineScenario('stepper', async ({ server, openApp, i18n, capture }) => {
   await capture(page, 'step-1');
 
   await openNextStep();
-  await clickButton(page, t('fields.specialty'));
+  await pressButton(page, t('fields.specialty'));
   await capture(page, 'step-2-specialties');
   await fillLicenseStep(page, i18n);
   await capture(page, 'step-2');
@@ -46,10 +46,10 @@ defineScenario('stepper', async ({ server, openApp, i18n, capture }) => {
   await setOnline(page, false);
   await capture(page, 'step-4-offline');
   await setOnline(page, true);
-  await clickButton(page, t('stepper.submit'));
+  await pressButton(page, t('stepper.submit'));
   await waitForText(page, t('status.details'));
   await capture(page, 'credentials-in-review');
-  await clickButton(page, i18n.t('actions.back'));
+  await pressButton(page, i18n.t('actions.back'));
   await capture(page, 'profile-in-review');
 });
 
@@ -61,18 +61,18 @@ defineScenario('decisions', async ({ server, openApp, i18n, capture }) => {
   await openProfileTab(rejectedPage, i18n);
   await waitForText(rejectedPage, t('actions.review'));
   await capture(rejectedPage, 'profile-rejected');
-  await clickButton(rejectedPage, t('actions.review'));
+  await pressButton(rejectedPage, t('actions.review'));
   await capture(rejectedPage, 'credentials-rejected');
-  await clickButton(rejectedPage, t('actions.correct'));
+  await pressButton(rejectedPage, t('actions.correct'));
   await waitForText(rejectedPage, t('steps.review.title'));
   await stallRequests(rejectedPage, CREDENTIALS_URL);
-  await clickButton(rejectedPage, t('stepper.resubmit'));
+  await pressButton(rejectedPage, t('stepper.resubmit'));
   await capture(rejectedPage, 'step-4-resubmitting');
 
   const doctor = await createDoctor(server);
   const page = await openApp({ user: doctor });
   await openProfileTab(page, i18n);
-  await clickButton(page, t('credentials'));
+  await pressButton(page, t('credentials'));
   await capture(page, 'credentials-verified');
   const staff = await createStaff(server);
   await staff.api.post('/staff/doctors/{id}/revoke', {
@@ -91,28 +91,28 @@ defineScenario('editing', async ({ server, openApp, i18n, capture }) => {
   await waitForText(page, t('completion.bookable'));
   await capture(page, 'profile-verified');
 
-  await clickButton(page, t('preview.title'));
+  await pressButton(page, t('preview.title'));
   await waitForText(page, t('preview.slots'));
   await capture(page, 'preview');
 
-  await clickButton(page, t('edit.title'));
+  await pressButton(page, t('edit.title'));
   await waitForText(page, t('edit.publicDetail'));
   await capture(page, 'edit');
   await fillField(page, t('fields.feeInput'), '0');
-  await clickButton(page, i18n.t('actions.save'));
+  await pressButton(page, i18n.t('actions.save'));
   await waitForText(page, t('invalidFields'));
   await capture(page, 'edit-invalid');
 
   await fillField(page, t('fields.feeInput'), '500');
   await fillField(page, t('fields.englishName'), 'Mona Hassan Ali');
-  await clickButton(page, i18n.t('actions.save'));
+  await pressButton(page, i18n.t('actions.save'));
   await waitForText(page, t('edit.warning.title'));
   await capture(page, 'edit-review-warning');
 
   await createVisit(server, { doctor });
   await page.reload();
   await openProfileTab(page, i18n);
-  await clickButton(page, t('edit.title'));
+  await pressButton(page, t('edit.title'));
   await page.getByText(t('edit.locked')).scrollIntoViewIfNeeded();
   await capture(page, 'edit-locked');
 });

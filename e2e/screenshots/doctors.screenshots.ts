@@ -4,8 +4,8 @@ import {
   createStaff,
 } from '../../dev/testing/users';
 import {
-  clickButton,
   findControl,
+  pressButton,
   setOnline,
   waitForText,
 } from '../support/controls';
@@ -51,11 +51,11 @@ defineScenario('list', async ({ server, openApp, i18n: { t }, capture }) => {
   await waitForText(page, t('doctors:empty.specialtyTitle'));
   await capture(page, 'list-empty-specialty');
 
-  await clickButton(page, t('doctors:filters.title'));
+  await pressButton(page, t('doctors:filters.title'));
   await findControl(page, 'radio', t('doctors:filters.availableToday')).click();
   await capture(page, 'list-filters');
 
-  await clickButton(page, t('doctors:filters.apply'));
+  await pressButton(page, t('doctors:filters.apply'));
   await page.getByRole('searchbox').fill('Zaki');
   await waitForText(page, t('doctors:empty.searchTitle'));
   await capture(page, 'list-no-match');
@@ -81,7 +81,7 @@ defineScenario(
     await capture(failed, 'list-error');
 
     await failed.unroute(DOCTOR_LIST);
-    await clickButton(failed, t('actions.retry'));
+    await pressButton(failed, t('actions.retry'));
     await waitForText(failed, t('doctors:empty.directoryTitle'));
     await capture(failed, 'list-empty');
   },
@@ -98,17 +98,17 @@ defineScenario('detail', async ({ server, openApp, i18n: { t }, capture }) => {
   });
   const page = await openApp({ user: await createPatient(server) });
   const reopenDoctor = async (): Promise<void> => {
-    await clickButton(page, t('actions.back'));
-    await clickButton(page, MONA);
+    await pressButton(page, t('actions.back'));
+    await pressButton(page, MONA);
   };
 
   await stallRequests(page, DOCTOR_DETAIL);
-  await clickButton(page, MONA);
+  await pressButton(page, MONA);
   await capture(page, 'detail-loading');
   await page.reload();
 
   await page.route(DOCTOR_DETAIL, route => route.abort());
-  await clickButton(page, MONA);
+  await pressButton(page, MONA);
   await waitForText(page, t('offline.title'));
   await capture(page, 'detail-offline');
 

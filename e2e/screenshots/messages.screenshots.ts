@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { addMinutes } from '../../dev/testing/appointments';
 import { startSocketProxy } from '../../dev/testing/socketProxy';
@@ -15,6 +15,12 @@ import {
   createStaff,
   uploadSampleImage,
 } from '../../dev/testing/users';
+import {
+  findControl,
+  openTab,
+  pressButton,
+  setOnline,
+} from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
@@ -47,14 +53,8 @@ const SECOND_DOCTOR = {
 } as const;
 const MONA = /Mona Hassan|منى حسن/;
 
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openMessagesTab(page: Page, i18n: I18n): Promise<void> {
-  await page
-    .getByRole('tab', { name: i18n.t('navigation:tabs.Messages') })
-    .click();
+  await openTab(page, i18n.t('navigation:tabs.Messages'));
 }
 
 async function openThread(
@@ -63,7 +63,7 @@ async function openThread(
   participantName: RegExp = MONA,
 ): Promise<void> {
   await openMessagesTab(page, i18n);
-  await getButton(page, participantName).last().click();
+  await pressButton(page, participantName);
 }
 
 /** Delays matching requests until the returned function is called. */
@@ -120,7 +120,7 @@ defineScenario(
     await capture(page, 'list-error');
 
     await page.unrouteAll();
-    await getButton(page, i18n.t('actions.retry')).click();
+    await pressButton(page, i18n.t('actions.retry'));
     await expect(page.getByText(i18n.t('messages:empty.title'))).toBeVisible();
     await capture(page, 'list-empty');
   },
@@ -162,19 +162,21 @@ defineScenario(
     await expect(page.getByText(text.advice)).toBeVisible();
     await capture(page, 'list-with-invitation');
 
-    await getButton(page, i18n.t('notifications:invitation.accept')).click();
-    await getButton(page, MONA).last().click();
+    await pressButton(page, i18n.t('notifications:invitation.accept'));
+    await pressButton(page, MONA);
     await page.getByRole('textbox').fill(text.thanks);
-    await getButton(page, i18n.t('messages:composer.send')).click();
+    await pressButton(page, i18n.t('messages:composer.send'));
     await expect(
       page.getByLabel(i18n.t('messages:status.sent'), { exact: true }),
     ).toBeVisible();
-    await expect(getButton(page, i18n.t('messages:image'))).toBeVisible();
+    await expect(
+      findControl(page, 'button', i18n.t('messages:image')),
+    ).toBeVisible();
     await capture(page, 'thread');
 
-    await getButton(page, i18n.t('messages:image')).click();
+    await pressButton(page, i18n.t('messages:image'));
     await capture(page, 'thread-image-viewer');
-    await getButton(page, i18n.t('actions.close')).click();
+    await pressButton(page, i18n.t('actions.close'));
 
     await page
       .getByRole('textbox')
@@ -182,15 +184,17 @@ defineScenario(
     await capture(page, 'thread-too-long');
 
     await page.getByRole('textbox').fill(text.question);
-    await page.evaluate(() => window.preview.connectivity.setOnline(false));
+    await setOnline(page, false);
     await capture(page, 'thread-offline');
 
-    await getButton(page, i18n.t('actions.back')).click();
+    await pressButton(page, i18n.t('actions.back'));
     await capture(page, 'list-offline');
 
     const doctorPage = await openApp({ user: doctor });
     await openThread(doctorPage, i18n, new RegExp(text.patientName));
-    await expect(getButton(doctorPage, i18n.t('messages:image'))).toBeVisible();
+    await expect(
+      findControl(doctorPage, 'button', i18n.t('messages:image')),
+    ).toBeVisible();
     await capture(doctorPage, 'thread-of-doctor');
   },
 );
@@ -205,14 +209,18 @@ defineScenario(
       user: patient,
       parameters: { api: proxy.url },
     });
-    const sendButton = getButton(page, i18n.t('messages:composer.send'));
+    const sendButton = findControl(
+      page,
+      'button',
+      i18n.t('messages:composer.send'),
+    );
     await openThread(page, i18n);
     await expect(
       page.getByText(i18n.t('messages:start.message')),
     ).toBeVisible();
     await capture(page, 'thread-empty');
 
-    await getButton(page, i18n.t('messages:composer.attach')).click();
+    await pressButton(page, i18n.t('messages:composer.attach'));
     const fileChooser = page.waitForEvent('filechooser');
     await page.getByText(i18n.t('image.library')).click();
     await (
@@ -269,22 +277,22 @@ defineScenario(
 
     const page = await openApp({ user: patient });
     await openMessagesTab(page, i18n);
-    await getButton(page, i18n.t('notifications:invitation.decline')).click();
+    await pressButton(page, i18n.t('notifications:invitation.decline'));
     await capture(page, 'list-closed');
 
     await failRequests(page, /\/threads\/.+\/messages/);
-    await getButton(page, MONA).last().click();
+    await pressButton(page, MONA);
     await expect(
       page.getByText(i18n.t('errors:codes.internal_error')),
     ).toBeVisible();
     await capture(page, 'thread-error');
 
     const releasePage = await holdRequests(page, /\/threads\/.+\/messages/);
-    await getButton(page, i18n.t('actions.retry')).click();
+    await pressButton(page, i18n.t('actions.retry'));
     await capture(page, 'thread-loading');
     releasePage();
     await expect(
-      getButton(page, i18n.t('messages:closed.bookAgain')),
+      findControl(page, 'button', i18n.t('messages:closed.bookAgain')),
     ).toBeVisible();
     await capture(page, 'thread-closed');
 
@@ -296,7 +304,7 @@ defineScenario(
     await page.reload();
     await openThread(page, i18n);
     await expect(
-      getButton(page, i18n.t('messages:empty.action')),
+      findControl(page, 'button', i18n.t('messages:empty.action')),
     ).toBeVisible();
     await capture(page, 'thread-doctor-unavailable');
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createVisit, signOutcome } from '../../dev/testing/appointments';
 import { createThread, sendMessages } from '../../dev/testing/threads';
 import { createPatient } from '../../dev/testing/users';
+import { openTab, pressButton, setOnline } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
@@ -13,15 +14,8 @@ async function openInbox(
   page: Page,
   i18n: ScenarioContext['i18n'],
 ): Promise<void> {
-  await page
-    .getByRole('tab', { name: i18n.t('navigation:tabs.Messages') })
-    .click();
-  await page
-    .getByRole('button', {
-      name: new RegExp(`^${i18n.t('notifications:title')}`),
-    })
-    .last()
-    .click();
+  await openTab(page, i18n.t('navigation:tabs.Messages'));
+  await pressButton(page, new RegExp(`^${i18n.t('notifications:title')}`));
 }
 
 defineScenario(
@@ -47,7 +41,7 @@ defineScenario(
     await capture(page, 'error');
 
     await page.unrouteAll();
-    await page.getByRole('button', { name: i18n.t('actions.retry') }).click();
+    await pressButton(page, i18n.t('actions.retry'));
     await expect(
       page.getByText(i18n.t('notifications:empty.title')),
     ).toBeVisible();
@@ -75,20 +69,15 @@ defineScenario('inbox', async ({ server, openApp, i18n, capture }) => {
   ).toBeVisible();
   await capture(page, 'with-invitation');
 
-  await page
-    .getByRole('button', { name: i18n.t('notifications:invitation.decline') })
-    .last()
-    .click();
+  await pressButton(page, i18n.t('notifications:invitation.decline'));
   await capture(page, 'list');
 
-  await page.evaluate(() => window.preview.connectivity.setOnline(false));
+  await setOnline(page, false);
   await capture(page, 'offline');
 
   const doctorPage = await openApp({ user: doctor });
   await openInbox(doctorPage, i18n);
-  await doctorPage
-    .getByRole('button', { name: i18n.t('notifications:markAllRead') })
-    .click();
+  await pressButton(doctorPage, i18n.t('notifications:markAllRead'));
   await expect(
     doctorPage.getByRole('button', {
       name: i18n.t('notifications:markAllRead'),
@@ -101,9 +90,7 @@ defineScenario(
   'blocked permission',
   async ({ server, openApp, i18n, capture }) => {
     const page = await openApp({ user: await createPatient(server) });
-    await page
-      .getByRole('tab', { name: i18n.t('navigation:tabs.Settings') })
-      .click();
+    await openTab(page, i18n.t('navigation:tabs.Settings'));
     await page.evaluate(() =>
       window.preview.permissions.setStatus('notifications', 'blocked'),
     );

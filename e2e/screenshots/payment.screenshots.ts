@@ -8,15 +8,16 @@ import {
   type TestVisit,
 } from '../../dev/testing/appointments';
 import { createStaff } from '../../dev/testing/users';
+import { createCaptureSteps } from '../support/captureSteps';
 import {
-  clickButton,
   findControl,
+  openTab,
+  pressButton,
   setOnline,
   waitForText,
 } from '../support/controls';
 import { failRequests } from '../support/routes';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 const UPLOADS = /\/uploads/;
 const REJECT_REASONS = {
@@ -29,8 +30,8 @@ async function openPayment(
   visit: TestVisit,
 ): Promise<Page> {
   const page = await openApp({ user: visit.patient });
-  await findControl(page, 'tab', t('navigation:tabs.Appointments')).click();
-  await clickButton(page, t('appointments:actions.pay', { fee: '' }));
+  await openTab(page, t('navigation:tabs.Appointments'));
+  await pressButton(page, t('appointments:actions.pay', { fee: '' }));
   await waitForText(page, t('payment:transfer.title'));
   return page;
 }
@@ -38,9 +39,9 @@ async function openPayment(
 /** Picks a screenshot of the page itself as the receipt. */
 async function pickReceipt(page: Page, t: TFunction): Promise<void> {
   const buffer = await page.screenshot();
-  await clickButton(page, t('payment:receipt.prompt'));
+  await pressButton(page, t('payment:receipt.prompt'));
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('image.library'));
+  await pressButton(page, t('image.library'));
   await (
     await fileChooser
   ).setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer });
@@ -49,7 +50,7 @@ async function pickReceipt(page: Page, t: TFunction): Promise<void> {
 async function sendReceipt(page: Page, t: TFunction): Promise<void> {
   await waitForText(page, t('image.replace'));
   await page.getByLabel(t('payment:ownAddress.instapay')).fill('omar@instapay');
-  await clickButton(page, t('payment:receipt.submit'));
+  await pressButton(page, t('payment:receipt.submit'));
   await waitForText(page, t('payment:result.submitted.title'));
 }
 
@@ -80,7 +81,7 @@ defineScenario('transfer', async context => {
   await capture(page, 'form-offline');
   await setOnline(page, true);
 
-  await clickButton(page, t('payment:receipt.submit'));
+  await pressButton(page, t('payment:receipt.submit'));
   await page.getByText(t('payment:hours.title')).scrollIntoViewIfNeeded();
   await capture(page, 'form-incomplete');
 
@@ -96,7 +97,7 @@ defineScenario('transfer', async context => {
   await page.unroute(UPLOADS);
   const stalledUploads: Route[] = [];
   await page.route(UPLOADS, route => stalledUploads.push(route));
-  await clickButton(page, t('actions.retry'));
+  await pressButton(page, t('actions.retry'));
   await waitForText(page, t('payment:receipt.uploading'));
   await capture(page, 'uploading');
   await Promise.all(stalledUploads.map(route => route.continue()));
@@ -111,9 +112,9 @@ defineScenario('transfer', async context => {
   await page
     .getByRole('button', { name: t('payment:receipt.label'), exact: true })
     .click();
-  await clickButton(page, t('image.zoomIn'));
+  await pressButton(page, t('image.zoomIn'));
   await capture(page, 'viewer');
-  await clickButton(page, t('actions.close'));
+  await pressButton(page, t('actions.close'));
 
   await page.unroute(UPLOADS);
   await sendReceipt(page, t);
@@ -142,7 +143,7 @@ defineScenario('form without data', async context => {
   const page = await openPayment(context, visit);
 
   // An open form reopens by itself after each restart.
-  await createSteps(context, page).captureLoadingAndError(
+  await createCaptureSteps(context, page).captureLoadingAndError(
     'form',
     /\/payment-instructions/,
     () =>

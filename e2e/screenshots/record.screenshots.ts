@@ -1,21 +1,22 @@
 import { createVisit, signOutcome } from '../../dev/testing/appointments';
 import { createPatient } from '../../dev/testing/users';
+import { createCaptureSteps } from '../support/captureSteps';
+import { openTab, pressButton, setOnline } from '../support/controls';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 defineScenario('empty record', async context => {
   const { server, openApp, i18n } = context;
   const page = await openApp({ user: await createPatient(server) });
-  const { press, openTab, captureText, captureLoadingAndError } = createSteps(
+  const { captureText, captureLoadingAndError } = createCaptureSteps(
     context,
     page,
   );
   const openRecord = (): Promise<void> =>
-    openTab(i18n.t('navigation:tabs.Record'));
+    openTab(page, i18n.t('navigation:tabs.Record'));
   const openCareTeam = async (): Promise<void> => {
     await openRecord();
-    await press(i18n.t('record:careTeam.title'));
+    await pressButton(page, i18n.t('record:careTeam.title'));
   };
 
   await openRecord();
@@ -38,10 +39,10 @@ defineScenario('record', async context => {
   const visit = await createVisit(server, { patient, status: 'completed' });
   const original = await signOutcome(visit, outcome);
   const page = await openApp({ user: patient });
-  const { press, openTab, setOnline, captureText } = createSteps(context, page);
+  const { captureText } = createCaptureSteps(context, page);
 
-  await openTab(i18n.t('navigation:tabs.Record'));
-  await press(outcome.diagnosis);
+  await openTab(page, i18n.t('navigation:tabs.Record'));
+  await pressButton(page, outcome.diagnosis);
   await captureText('05-outcome', i18n.t('record:outcome.bookFollowUp'));
 
   await signOutcome(visit, {
@@ -53,30 +54,30 @@ defineScenario('record', async context => {
     '06-outcome-superseded',
     i18n.t('record:outcome.supersededNotice', { context: 'female' }),
   );
-  await press(i18n.t('record:outcome.openCorrection'));
+  await pressButton(page, i18n.t('record:outcome.openCorrection'));
 
   await captureText(
     '07-outcome-correction',
     i18n.t('record:outcome.correctionNotice'),
   );
 
-  await press(i18n.t('actions.back'));
+  await pressButton(page, i18n.t('actions.back'));
   await captureText('03-record', correctedDiagnosis);
-  await setOnline(false);
+  await setOnline(page, false);
   await captureText('04-record-offline', i18n.t('offline.banner'));
-  await setOnline(true);
+  await setOnline(page, true);
 
   await visit.doctor.api.get('/outcomes', {
     query: { patient_id: patient.id },
   });
-  await press(i18n.t('record:careTeam.title'));
+  await pressButton(page, i18n.t('record:careTeam.title'));
   await captureText('10-care-team', i18n.t('record:careTeam.lastOpened'));
-  await press(i18n.t('record:careTeam.revoke'));
+  await pressButton(page, i18n.t('record:careTeam.revoke'));
   await captureText(
     '11-care-team-revoke',
     i18n.t('record:careTeam.revokeConfirm'),
   );
-  await press(i18n.t('record:careTeam.revokeConfirm'));
+  await pressButton(page, i18n.t('record:careTeam.revokeConfirm'));
   await captureText(
     '12-care-team-revoked',
     i18n.t('record:careTeam.revokedOn'),

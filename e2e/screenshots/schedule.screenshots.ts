@@ -6,10 +6,11 @@ import {
   type VisitOptions,
 } from '../../dev/testing/appointments';
 import { createDoctor, createPatient } from '../../dev/testing/users';
+import { createCaptureSteps } from '../support/captureSteps';
+import { openTab, pressButton, setOnline } from '../support/controls';
 import { failRequests } from '../support/routes';
 import { SAMPLE_VISIT_TEXT } from '../support/sampleVisitText';
 import { defineScenario, type ScenarioContext } from '../support/scenarios';
-import { createSteps } from '../support/steps';
 
 const SIGN_ROUTE = /\/sign\?/;
 
@@ -41,32 +42,31 @@ function joinCall(
 
 defineScenario('empty schedule', async context => {
   const { server, openApp, i18n } = context;
-  const verified = createSteps(
+  const page = await openApp({ user: await createDoctor(server) });
+  const { captureText, captureLoadingAndError } = createCaptureSteps(
     context,
-    await openApp({ user: await createDoctor(server) }),
+    page,
   );
-  await verified.captureText(
-    '01-empty',
-    i18n.t('schedule:empty.upcoming.title'),
-  );
-  await verified.openTab(i18n.t('schedule:scopes.to_sign'));
-  await verified.captureText(
+  await captureText('01-empty', i18n.t('schedule:empty.upcoming.title'));
+  await openTab(page, i18n.t('schedule:scopes.to_sign'));
+  await captureText(
     '02-nothing-to-sign',
     i18n.t('schedule:empty.to_sign.title'),
   );
-  await verified.captureLoadingAndError(
+  await captureLoadingAndError(
     '03-schedule',
     /\/appointments\?|schedule-counts/,
     async () => {},
   );
+});
 
+defineScenario('unverified doctor', async context => {
+  const { server, openApp, i18n } = context;
   const user = await createDoctor(server, { status: 'pending_review' });
-  const unverified = createSteps(context, await openApp({ user }));
-  await unverified.openTab(i18n.t('navigation:tabs.Schedule'));
-  await unverified.captureText(
-    '04-unverified',
-    i18n.t('schedule:empty.unverified.title'),
-  );
+  const page = await openApp({ user });
+  const { captureText } = createCaptureSteps(context, page);
+  await openTab(page, i18n.t('navigation:tabs.Schedule'));
+  await captureText('04-unverified', i18n.t('schedule:empty.unverified.title'));
 });
 
 defineScenario('working day', async context => {
@@ -89,15 +89,15 @@ defineScenario('working day', async context => {
   });
   await server.setClock(addMinutes(appointment.starts_at, -40));
   const page = await openApp({ user: doctor });
-  const { press, setOnline, captureText } = createSteps(context, page);
-  await press(i18n.t('notifications:invitation.decline'));
+  const { captureText } = createCaptureSteps(context, page);
+  await pressButton(page, i18n.t('notifications:invitation.decline'));
   await captureText('05-today', i18n.t('schedule:openVisit'));
 
-  await press(patientNames[3]);
+  await pressButton(page, patientNames[3]);
   await captureText('08-visit-upcoming', i18n.t('schedule:visit.recordEmpty'));
-  await press(i18n.t('schedule:visit.absence.action'));
+  await pressButton(page, i18n.t('schedule:visit.absence.action'));
   await captureText('09-absence', i18n.t('schedule:visit.absence.confirm'));
-  await press(i18n.t('schedule:visit.absence.confirm'));
+  await pressButton(page, i18n.t('schedule:visit.absence.confirm'));
   await captureText(
     '10-absence-reported',
     i18n.t('schedule:visit.notices.absent'),
@@ -107,20 +107,20 @@ defineScenario('working day', async context => {
   await joinCall(visit, 'patient');
   await page.reload();
   await captureText('06-waiting', i18n.t('schedule:waiting'));
-  await setOnline(false);
+  await setOnline(page, false);
   await captureText('07-offline', i18n.t('offline.banner'));
-  await setOnline(true);
+  await setOnline(page, true);
 
   await visit.patient.api.delete('/care-team/{doctor_id}', {
     path: { doctor_id: doctor.id },
   });
-  await press(i18n.t('schedule:openVisit'));
+  await pressButton(page, i18n.t('schedule:openVisit'));
   await captureText(
     '11-record-not-shared',
     i18n.t('schedule:visit.recordNotShared'),
   );
   await joinCall(visit, 'doctor');
-  await press(i18n.t('schedule:visit.complete.action'));
+  await pressButton(page, i18n.t('schedule:visit.complete.action'));
   await captureText('12-complete', i18n.t('schedule:visit.complete.title'));
 });
 
@@ -129,18 +129,16 @@ defineScenario('no-show', async context => {
   const visit = await createSampleVisit(context, 0);
   await server.setClock(visit.appointment.no_show_opens_at);
   await joinCall(visit, 'doctor');
-  const { press, captureText } = createSteps(
-    context,
-    await openApp({ user: visit.doctor }),
-  );
+  const page = await openApp({ user: visit.doctor });
+  const { captureText } = createCaptureSteps(context, page);
 
-  await press(i18n.t('schedule:openVisit'));
+  await pressButton(page, i18n.t('schedule:openVisit'));
   await captureText(
     '13-patient-not-joined',
     i18n.t('schedule:visit.no-show.action'),
   );
-  await press(i18n.t('schedule:visit.no-show.action'));
-  await press(i18n.t('schedule:visit.no-show.confirm'));
+  await pressButton(page, i18n.t('schedule:visit.no-show.action'));
+  await pressButton(page, i18n.t('schedule:visit.no-show.confirm'));
   await captureText('14-no-show', i18n.t('schedule:visit.notices.noShow'));
 });
 
@@ -162,26 +160,26 @@ defineScenario('outcome', async context => {
     status: 'completed',
   });
   const page = await openApp({ user: doctor });
-  const { press, openTab, setOnline, captureText } = createSteps(context, page);
+  const { captureText } = createCaptureSteps(context, page);
   const fillField = (label: string, text = ''): Promise<void> =>
     page.getByRole('textbox', { name: label }).fill(text);
 
-  await openTab(i18n.t('schedule:scopes.past'));
+  await openTab(page, i18n.t('schedule:scopes.past'));
   await captureText('15-past', patientNames[0]);
-  await openTab(i18n.t('schedule:scopes.to_sign'));
-  await press(patientNames[0]);
+  await openTab(page, i18n.t('schedule:scopes.to_sign'));
+  await pressButton(page, patientNames[0]);
   await captureText('16-visit-to-sign', outcome.diagnosis);
 
-  await press(i18n.t('schedule:visit.writeOutcome'));
+  await pressButton(page, i18n.t('schedule:visit.writeOutcome'));
   await captureText(
     '17-editor-empty',
     i18n.t('schedule:editor.saveStatus.empty'),
   );
-  await press(i18n.t('schedule:editor.preview'));
+  await pressButton(page, i18n.t('schedule:editor.preview'));
   await captureText('18-editor-invalid', i18n.t('errors:fields.required'));
 
   await fillField(i18n.t('record:outcome.diagnosis'), correctedDiagnosis);
-  await press(i18n.t('schedule:editor.addMedicine'));
+  await pressButton(page, i18n.t('schedule:editor.addMedicine'));
   await fillField(
     i18n.t('schedule:editor.drug'),
     outcome.prescriptions[0]?.drug,
@@ -198,19 +196,19 @@ defineScenario('outcome', async context => {
     '19-editor-saved',
     i18n.t('schedule:editor.saveStatus.saved'),
   );
-  await setOnline(false);
+  await setOnline(page, false);
   await fillField(i18n.t('record:outcome.advice'), outcome.advice);
   await captureText(
     '20-editor-offline',
     i18n.t('schedule:editor.saveStatus.local'),
   );
-  await setOnline(true);
+  await setOnline(page, true);
 
-  await press(i18n.t('schedule:editor.preview'));
+  await pressButton(page, i18n.t('schedule:editor.preview'));
   await captureText('21-preview', i18n.t('schedule:preview.notice'));
   await failRequests(page, SIGN_ROUTE);
-  await press(i18n.t('schedule:preview.sign'));
-  await press(i18n.t('schedule:preview.confirm'));
+  await pressButton(page, i18n.t('schedule:preview.sign'));
+  await pressButton(page, i18n.t('schedule:preview.confirm'));
   await captureText('22-sign-error', i18n.t('errors:codes.internal_error'));
   await page.unroute(SIGN_ROUTE);
 
@@ -218,13 +216,13 @@ defineScenario('outcome', async context => {
     path: { id: secondVisit.appointment.id },
     body: { ...outcome, diagnosis: correctedDiagnosis },
   });
-  await press(i18n.t('schedule:preview.confirm'));
+  await pressButton(page, i18n.t('schedule:preview.confirm'));
   await captureText('22-sign-stale', i18n.t('schedule:preview.changed'));
-  await press(i18n.t('schedule:preview.sign'));
-  await press(i18n.t('schedule:preview.confirm'));
+  await pressButton(page, i18n.t('schedule:preview.sign'));
+  await pressButton(page, i18n.t('schedule:preview.confirm'));
   await captureText('23-signed', i18n.t('schedule:visit.writeCorrection'));
 
-  await press(i18n.t('schedule:visit.writeCorrection'));
+  await pressButton(page, i18n.t('schedule:visit.writeCorrection'));
   await captureText(
     '24-correction',
     i18n.t('schedule:editor.correctionNotice'),
@@ -234,14 +232,15 @@ defineScenario('outcome', async context => {
 defineScenario('outcome signed on another device', async context => {
   const { openApp, i18n, locale } = context;
   const visit = await createSampleVisit(context, 0, { status: 'completed' });
-  const { press, openTab, captureText, captureLoadingAndError } = createSteps(
+  const page = await openApp({ user: visit.doctor });
+  const { captureText, captureLoadingAndError } = createCaptureSteps(
     context,
-    await openApp({ user: visit.doctor }),
+    page,
   );
   const openEditor = async (): Promise<void> => {
-    await openTab(i18n.t('schedule:scopes.to_sign'));
-    await press(SAMPLE_VISIT_TEXT[locale].patientNames[0]);
-    await press(i18n.t('schedule:visit.writeOutcome'));
+    await openTab(page, i18n.t('schedule:scopes.to_sign'));
+    await pressButton(page, SAMPLE_VISIT_TEXT[locale].patientNames[0]);
+    await pressButton(page, i18n.t('schedule:visit.writeOutcome'));
   };
 
   await openEditor();

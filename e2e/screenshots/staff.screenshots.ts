@@ -14,8 +14,8 @@ import {
   RECEIPT_LINES,
 } from '../doctorProfile/sampleDocument';
 import {
-  clickButton,
   findControl,
+  pressButton,
   setOnline,
   waitForText,
 } from '../support/controls';
@@ -70,7 +70,7 @@ defineScenario('empty queues', async ({ server, openApp, i18n, capture }) => {
     'refund',
     'reassignment',
   ] as const) {
-    await clickButton(page, t(`queues.${queue}.title`));
+    await pressButton(page, t(`queues.${queue}.title`));
     await waitForText(
       page,
       queue === 'verification'
@@ -78,7 +78,7 @@ defineScenario('empty queues', async ({ server, openApp, i18n, capture }) => {
         : t(`queues.${queue}.emptyTitle`),
     );
     await capture(page, `${queue}-queue-empty`);
-    await clickButton(page, i18n.t('actions.back'));
+    await pressButton(page, i18n.t('actions.back'));
   }
   await page.getByRole('searchbox').fill('TM-AAAAAA');
   await waitForText(page, t('lookup.emptyTitle'));
@@ -104,41 +104,41 @@ defineScenario('payments', async ({ server, openApp, i18n, capture }) => {
   await waitForText(page, OMAR);
   await capture(page, 'home');
 
-  await clickButton(page, t('queues.payment.title'));
+  await pressButton(page, t('queues.payment.title'));
   await waitForText(page, HODA);
   await capture(page, 'payment-queue');
-  await clickButton(page, OMAR);
+  await pressButton(page, OMAR);
   await findControl(page, 'button', t('payment.receipt')).waitFor();
   await capture(page, 'payment-review');
 
-  await clickButton(page, t('reject'));
+  await pressButton(page, t('reject'));
   await findControl(
     page,
     'radio',
     t('reason.presets.wrongAmount.label'),
   ).click();
   await capture(page, 'payment-reject');
-  await clickButton(page, t('payment.rejectConfirm'));
+  await pressButton(page, t('payment.rejectConfirm'));
   await waitForText(page, t('payment.refundNotice'));
   await capture(page, 'payment-review-ended-booking');
 
   await failRequests(page, /\/confirm$/);
-  await clickButton(page, t('payment.refund.confirm'));
+  await pressButton(page, t('payment.refund.confirm'));
   await waitForText(page, i18n.t('errors:codes.internal_error'));
   await setOnline(page, false);
   await capture(page, 'payment-review-failed-offline');
 
   await page.unrouteAll();
   await setOnline(page, true);
-  await clickButton(page, t('payment.refund.confirm'));
-  await clickButton(page, t('backToQueues'));
+  await pressButton(page, t('payment.refund.confirm'));
+  await pressButton(page, t('backToQueues'));
   await page.getByRole('searchbox').fill(laterVisit.appointment.reference);
   await waitForText(page, HODA);
   await capture(page, 'home-lookup');
-  await clickButton(page, HODA);
+  await pressButton(page, HODA);
   await waitForText(page, t('refund.status.due'));
   await capture(page, 'appointment-cancelled');
-  await clickButton(page, t('payment.status.confirmed'));
+  await pressButton(page, t('payment.status.confirmed'));
   await waitForText(page, t('payment.reviewed.confirmed'));
   await capture(page, 'payment-review-decided');
 });
@@ -153,27 +153,27 @@ defineScenario('verification', async ({ server, openApp, i18n, capture }) => {
     credentials: { ...KARIM_CREDENTIALS, syndicate_no },
   });
   const page = await openApp({ user: await createStaff(server) });
-  await clickButton(page, t('queues.verification.title'));
+  await pressButton(page, t('queues.verification.title'));
   await waitForText(page, KARIM);
   await capture(page, 'verification-queue');
 
-  await clickButton(page, MONA);
-  await clickButton(page, t('doctor.approve.action'));
+  await pressButton(page, MONA);
+  await pressButton(page, t('doctor.approve.action'));
   await capture(page, 'verification-approve');
-  await clickButton(page, t('doctor.approve.confirm'));
+  await pressButton(page, t('doctor.approve.confirm'));
   await waitForText(page, i18n.t('errors:codes.syndicate_number_taken'));
   await capture(page, 'verification-review-duplicate');
 
-  await clickButton(page, t('doctor.duplicate.open'));
+  await pressButton(page, t('doctor.duplicate.open'));
   await waitForText(page, t('doctor.revoke.action'));
   await capture(page, 'verification-review-verified');
-  await clickButton(page, t('doctor.revoke.action'));
-  await clickButton(page, t('doctor.revoke.confirm'));
+  await pressButton(page, t('doctor.revoke.action'));
+  await pressButton(page, t('doctor.revoke.confirm'));
   await waitForText(page, i18n.t('errors:fields.required'));
   await capture(page, 'verification-revoke-invalid');
 
   await page.reload();
-  await clickButton(page, t('queues.verification.title'));
+  await pressButton(page, t('queues.verification.title'));
   await page.getByRole('searchbox').fill('٩٩٩');
   await waitForText(page, t('doctor.empty.search.title'));
   await capture(page, 'verification-search-empty');
@@ -189,19 +189,19 @@ defineScenario('reassignment', async ({ server, openApp, i18n, capture }) => {
     startsAt: '2027-03-07T15:00:00+02:00',
   });
   const page = await openApp({ user: await createStaff(server) });
-  await clickButton(page, t('queues.reassignment.title'));
+  await pressButton(page, t('queues.reassignment.title'));
   await waitForText(page, OMAR);
   await capture(page, 'reassignment-queue');
 
-  await clickButton(page, OMAR);
+  await pressButton(page, OMAR);
   await waitForText(page, KARIM);
   await capture(page, 'appointment-candidates');
-  await clickButton(page, KARIM);
+  await pressButton(page, KARIM);
   await capture(page, 'appointment-propose');
-  await clickButton(page, t('reassignment.send'));
+  await pressButton(page, t('reassignment.send'));
   await waitForText(page, t('reassignment.proposed.title'));
   await capture(page, 'appointment-proposed');
-  await clickButton(page, t('openRefund.title'));
+  await pressButton(page, t('openRefund.title'));
   await capture(page, 'appointment-open-refund');
 
   await fillField(page, t('openRefund.amount'), '٥٠');
@@ -210,11 +210,8 @@ defineScenario('reassignment', async ({ server, openApp, i18n, capture }) => {
     t('reason.label'),
     t('reason.presets.wrongAmount.text'),
   );
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('openRefund.confirm') })
-    .click();
-  await clickButton(page, t('refund.status.due'));
+  await pressButton(page, t('openRefund.confirm'));
+  await pressButton(page, t('refund.status.due'));
   await waitForText(page, t('refund.deferredMessage'));
   await capture(page, 'refund-review-deferred');
 });
@@ -234,24 +231,24 @@ defineScenario('refunds', async ({ server, openApp, i18n, capture }) => {
     patient: await createPatient(server, { full_name: HODA }),
   });
   const page = await openApp({ user: await createStaff(server) });
-  await clickButton(page, t('queues.refund.title'));
+  await pressButton(page, t('queues.refund.title'));
   await waitForText(page, OMAR);
   await capture(page, 'refund-queue');
 
-  await clickButton(page, OMAR);
+  await pressButton(page, OMAR);
   await waitForText(page, t('refund.markSent'));
   await capture(page, 'refund-review');
-  await clickButton(page, t('refund.markSent'));
+  await pressButton(page, t('refund.markSent'));
   await capture(page, 'refund-confirm');
-  await clickButton(page, t('refund.confirm'));
-  await clickButton(page, HODA);
+  await pressButton(page, t('refund.confirm'));
+  await pressButton(page, HODA);
   await waitForText(page, t('refund.noDestinationMessage'));
   await capture(page, 'refund-review-no-destination');
 
   await page.reload();
   await page.getByRole('searchbox').fill(appointment.reference);
-  await clickButton(page, OMAR);
-  await clickButton(page, t('refund.status.sent'));
+  await pressButton(page, OMAR);
+  await pressButton(page, t('refund.status.sent'));
   await waitForText(page, t('refund.originalPayment'));
   await capture(page, 'refund-review-sent');
 });
@@ -266,20 +263,20 @@ defineScenario(
       await createVisit(server, { status: 'pending_payment' }),
     );
     await stallRequests(page, /\/staff\/payments\/[^/]+$/);
-    await clickButton(page, OMAR);
+    await pressButton(page, OMAR);
     await findControl(page, 'button', i18n.t('actions.back')).waitFor();
     await capture(page, 'payment-review-loading');
 
     await page.unrouteAll();
     await page.reload();
-    await clickButton(page, OMAR);
+    await pressButton(page, OMAR);
     await findControl(page, 'button', t('payment.receipt')).waitFor();
     await stallRequests(page, /\/confirm$/);
-    await clickButton(page, t('payment.visit.confirm'));
+    await pressButton(page, t('payment.visit.confirm'));
     await capture(page, 'payment-review-submitting');
 
     await page.reload();
-    await clickButton(page, t('queues.payment.title'));
+    await pressButton(page, t('queues.payment.title'));
     await waitForText(page, t('queues.payment.order'));
     await setOnline(page, false);
     await capture(page, 'payment-queue-offline');

@@ -16,7 +16,7 @@ import { installColorSchemeRelay } from './colorScheme';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export interface OpenAppOptions {
+interface OpenAppOptions {
   /** Starts the app signed in as this user. */
   user?: Pick<TestUser, 'subject'>;
   locale?: Locale;

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { setOnline } from './controls';
+import { findText } from './controls';
 import { failRequests, stallRequests } from './routes';
 import type { ScenarioContext } from './scenarios';
 
-export interface Steps {
-  press: (name: string | RegExp) => Promise<void>;
-  openTab: (name: string) => Promise<void>;
-  setOnline: (isOnline: boolean) => Promise<void>;
+interface CaptureSteps {
   /** Scrolls `visibleText` into view once it shows, and captures the state. */
   captureText: (
     stateName: string,
@@ -21,20 +18,16 @@ export interface Steps {
   ) => Promise<void>;
 }
 
-/** Binds the common steps of a scenario to `page`. */
-export function createSteps(
+/** Binds the capture steps of a scenario to `page`. */
+export function createCaptureSteps(
   { capture, i18n }: ScenarioContext,
   page: Page,
-): Steps {
+): CaptureSteps {
   async function captureText(
     stateName: string,
     visibleText: string | RegExp,
   ): Promise<void> {
-    await page
-      .getByText(visibleText)
-      .filter({ visible: true })
-      .last()
-      .scrollIntoViewIfNeeded();
+    await findText(page, visibleText).scrollIntoViewIfNeeded();
     await capture(page, stateName);
   }
 
@@ -49,9 +42,6 @@ export function createSteps(
   }
 
   return {
-    press: name => page.getByRole('button', { name }).last().click(),
-    openTab: name => page.getByRole('tab', { name }).click(),
-    setOnline: isOnline => setOnline(page, isOnline),
     captureText,
     async captureLoadingAndError(prefix, route, open) {
       await stallRequests(page, route);
