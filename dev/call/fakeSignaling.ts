@@ -41,6 +41,9 @@ export class FakeCallSocket implements CallSocket {
       call_channel: CALL_CHANNEL,
       connection_id: this.connectionId,
       ice_servers: [],
+      appointment: {
+        is_other_side_in_call: this.other?.participant?.presence === 'present',
+      },
     };
   }
 

@@ -4,6 +4,7 @@ import type {
   MediaConstraints,
   MediaStream,
   MediaTrack,
+  PeerConfiguration,
   PeerConnection,
   PeerConnectionEvents,
   Sender,
@@ -34,8 +35,8 @@ export class FakeWebRtc implements WebRtc {
   /** The kind of device that fails to open. */
   failingDevice: 'audio' | 'video' | null = null;
 
-  createPeerConnection(): FakePeerConnection {
-    const connection = new FakePeerConnection(this);
+  createPeerConnection(configuration: PeerConfiguration): FakePeerConnection {
+    const connection = new FakePeerConnection(this, configuration);
     this.connections.push(connection);
     return connection;
   }
@@ -120,7 +121,10 @@ export class FakePeerConnection implements PeerConnection {
   private hasRemoteDescription = false;
   private packetCount = 0;
 
-  constructor(private readonly webRtc: FakeWebRtc) {}
+  constructor(
+    private readonly webRtc: FakeWebRtc,
+    readonly configuration: PeerConfiguration,
+  ) {}
 
   addEventListener<Name extends keyof PeerConnectionEvents>(
     name: Name,

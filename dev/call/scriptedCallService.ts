@@ -7,7 +7,7 @@ import { FakeCallSocket } from './fakeSignaling';
 import type { NetworkCondition } from './fakeWebRtc';
 import { setNetworkBetween, SimulatedDevice } from './simulatedDevice';
 
-export interface ScriptStep {
+interface ScriptStep {
   /** Measured from the start of the call. */
   atMs: number;
   network: NetworkCondition;

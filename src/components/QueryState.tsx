@@ -11,7 +11,7 @@ export interface QueryResult<Data> {
   refetch: () => Promise<unknown>;
 }
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   query: QueryResult<unknown>;
   skeleton?: ReactNode;
 }

@@ -1,26 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useTheme } from '../styles/theme';
+import { createThemedStyles } from '../styles/theme';
 import { spacing } from '../styles/tokens';
-import { FocusedStatusBar } from './FocusedStatusBar';
-import { IconButton } from './IconButton';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
-import { Text } from './Text';
+import { ScreenFrame, type ScreenHeaderProps } from './ScreenFrame';
 
-interface ScreenProps extends ScreenBodyProps {
-  title: string;
-  subtitle?: string;
-  /** Sits between the back button and the title, as an avatar does. */
-  headerLeading?: ReactNode;
-  headerAction?: ReactNode;
-  /** Replaces going back in the stack. */
-  onBack?: () => void;
+interface ScreenProps extends ScreenHeaderProps, ScreenBodyProps {
   /** Pinned above the keyboard and the home bar. */
   footer?: ReactNode;
 }
+
+/** Sets the header of the enclosing `SharedHeader`. Null outside one. */
+const SetHeaderContext = createContext<
+  ((header: ScreenHeaderProps) => void) | null
+>(null);
 
 /** A screen of a stack: header with a back button, body, and pinned footer. */
 export function Screen({
@@ -28,52 +29,18 @@ export function Screen({
   subtitle,
   headerLeading,
   headerAction,
-  onBack,
   footer,
   ...bodyProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
-  const hasBackButton = onBack !== undefined || navigation.canGoBack();
+  const setSharedHeader = use(SetHeaderContext);
+  const header = { title, subtitle, headerLeading, headerAction };
 
-  return (
-    // The keyboard covers the bottom inset, so the offset takes that padding back.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
-      <FocusedStatusBar isOnDarkBackground={isDark} />
-      <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-        {hasBackButton && (
-          <IconButton
-            icon="chevron-back"
-            color="text"
-            label={t('actions.back')}
-            onPress={onBack ?? navigation.goBack}
-          />
-        )}
-        {headerLeading}
-        <View
-          style={[
-            styles.titles,
-            (!hasBackButton || Boolean(headerLeading)) && styles.indentedTitles,
-          ]}
-        >
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        {headerAction}
-      </View>
+  useLayoutEffect(() => setSharedHeader?.(header));
+
+  const content = (
+    <>
       <ScreenBody {...bodyProps} />
       <View
         style={[
@@ -83,27 +50,42 @@ export function Screen({
       >
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </>
+  );
+  return setSharedHeader ? (
+    content
+  ) : (
+    <ScreenFrame {...header}>{content}</ScreenFrame>
+  );
+}
+
+/**
+ * Keeps one header mounted while the `Screen`s in `children` replace each other, because a remount
+ * cancels a press on the back button and drops a screen reader's focus. When nested, the outermost
+ * holds the header.
+ */
+export function SharedHeader({
+  initialTitle,
+  children,
+}: {
+  initialTitle: string;
+  children: ReactNode;
+}): ReactNode {
+  const isNested = use(SetHeaderContext) !== null;
+  const [header, setHeader] = useState<ScreenHeaderProps>({
+    title: initialTitle,
+  });
+  if (isNested) {
+    return children;
+  }
+  return (
+    <ScreenFrame {...header}>
+      <SetHeaderContext value={setHeader}>{children}</SetHeaderContext>
+    </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  titles: {
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: 48,
-    paddingHorizontal: spacing.xs,
-  },
-  indentedTitles: { paddingStart: spacing.md },
   footerSurface: {
     borderTopWidth: 1,
     borderTopColor: colors.divider,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,8 @@ interface ActiveCallProps {
   state: CallState;
 }
 
-export function ActiveCall({
+/** Memoized, so that only the deferred `state` renders it. */
+export const ActiveCall = memo(function ActiveCall({
   appointment,
   session,
   state,
@@ -34,7 +35,8 @@ export function ActiveCall({
   const insets = useSafeAreaInsets();
   const { call, haptics } = useServices();
   const otherSide = useOtherSide(appointment);
-  const unreadMessageCount = useUnreadMessageCount();
+  // The tab bar below the call keeps the count current.
+  const unreadMessageCount = useUnreadMessageCount({ refetchOnMount: false });
   const { settings, remoteStream } = state;
   const isConnected = state.status === 'connected';
   const hasRemoteVideo =
@@ -101,7 +103,7 @@ export function ActiveCall({
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },

@@ -1,10 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
-import { QueryScreen } from '../../components/QueryScreen';
+import { QueryFallbackScreen } from '../../components/QueryScreen';
 import { useObservable } from '../../contexts/useObservable';
 import type { ScreenProps } from '../../routes/types';
 import { useAppointment } from '../../services/api/appointments';
@@ -25,6 +31,8 @@ export function CallScreen({
   route: { params },
 }: ScreenProps<'Call'>): ReactElement {
   const { t } = useTranslation('call');
+  // The pre-call check has just loaded it.
+  const query = useAppointment(params.appointmentId, { refetchOnMount: false });
   const [attemptCount, setAttemptCount] = useState(1);
   const [settings, setSettings] = useState<CallSettings>({
     isAudioOnly: params.audioOnly,
@@ -39,25 +47,21 @@ export function CallScreen({
     setAttemptCount(attemptCount + 1);
   };
 
+  if (query.data === undefined) {
+    return <QueryFallbackScreen title={t('stage.joining')} query={query} />;
+  }
   return (
-    <QueryScreen
-      title={t('stage.joining')}
-      query={useAppointment(params.appointmentId)}
-    >
-      {appointment => (
-        <ColorSchemeContext value="dark">
-          <View style={styles.screen}>
-            <FocusedStatusBar isOnDarkBackground />
-            <CallAttempt
-              key={attemptCount}
-              appointment={appointment}
-              settings={settings}
-              onRejoin={rejoin}
-            />
-          </View>
-        </ColorSchemeContext>
-      )}
-    </QueryScreen>
+    <ColorSchemeContext value="dark">
+      <View style={styles.screen}>
+        <FocusedStatusBar isOnDarkBackground />
+        <CallAttempt
+          key={attemptCount}
+          appointment={query.data}
+          settings={settings}
+          onRejoin={rejoin}
+        />
+      </View>
+    </ColorSchemeContext>
   );
 }
 
@@ -81,7 +85,8 @@ function CallContent({
   onRejoin,
 }: CallProps & { session: CallSession }): ReactElement | null {
   const navigation = useNavigation();
-  const state = useObservable(session.state);
+  // Deferred, a render yields to the signal that the same event is about to send.
+  const state = useDeferredValue(useObservable(session.state));
   const isPatient = useOtherSide(appointment).isDoctor;
   // The doctor's next step, completing the visit or recording a no-show, is on the Visit screen.
   const isReturningToVisit = !isPatient && state.status === 'hungUp';

@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveSession } from '../../contexts/ActiveSessionContext';
 import { useApi } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSocket } from '../../contexts/SocketContext';
@@ -24,6 +25,7 @@ export function useCallSession(
   const { call } = useServices();
   const api = useApi();
   const socket = useSocket();
+  const { changeRefetcher } = useActiveSession();
   const isInBackground = useIsInBackground();
   const [currentSession] = useState(() =>
     createObservable<CallSession | null>(null),
@@ -42,6 +44,10 @@ export function useCallSession(
       },
     }),
   );
+
+  // A join changes the appointment for both sides. Refetching its lists at once would compete
+  // with the negotiation for the network and the JavaScript thread.
+  useEffect(() => changeRefetcher.startBatching(), [changeRefetcher]);
 
   useEffect(() => {
     const session = startSession();

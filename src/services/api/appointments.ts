@@ -58,6 +58,7 @@ export function useAppointments(
 /** Starts from a cached list's copy, so the appointment opens at once, also offline. */
 export function useAppointment(
   appointmentId: string,
+  { refetchOnMount = true } = {},
 ): UseQueryResult<Appointment> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -67,6 +68,7 @@ export function useAppointment(
       api.get('/appointments/{id}', { path: { id: appointmentId } }),
     initialData: () => findListedAppointment(queryClient, appointmentId),
     initialDataUpdatedAt: 0,
+    refetchOnMount,
   });
 }
 

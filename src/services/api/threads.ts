@@ -27,6 +27,7 @@ import type { Schemas } from './types';
 
 function useThreadPages<Selection>(
   select: (pages: ThreadPages) => Selection,
+  { refetchOnMount = true } = {},
 ): UseInfiniteQueryResult<Selection> {
   const api = useApi();
   return useInfiniteQuery({
@@ -35,6 +36,7 @@ function useThreadPages<Selection>(
     queryFn: ({ pageParam }) =>
       api.get('/threads', { query: { cursor: pageParam } }),
     select,
+    refetchOnMount,
     meta: { persist: true },
   });
 }
@@ -43,9 +45,11 @@ export function useThreads(): UseInfiniteQueryResult<Schemas['Thread'][]> {
   return useThreadPages(flattenPages);
 }
 
-/** The unread messages of all threads, for the tab badge. */
-export function useUnreadMessageCount(): number {
-  return useThreadPages(data => data.pages[0]?.unread_count).data ?? 0;
+/** The unread messages of all threads, for a badge. */
+export function useUnreadMessageCount(options?: {
+  refetchOnMount: boolean;
+}): number {
+  return useThreadPages(data => data.pages[0]?.unread_count, options).data ?? 0;
 }
 
 /** Resolves the other participant to the pair's thread id. A request also loads the newest messages. */

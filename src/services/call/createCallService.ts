@@ -3,7 +3,7 @@ import type { AudioSession, CallService } from './types';
 import type { WebRtc } from './webRtc';
 import { WebRtcCallSession } from './webRtcCallSession';
 
-export interface CallPlatform {
+interface CallPlatform {
   webRtc: WebRtc;
   audioSession: AudioSession;
   VideoView: CallService['VideoView'];

@@ -11,7 +11,7 @@ import { StatsSampler } from './statsSampler';
 // ICE itself takes over 5 seconds to report a dead path.
 const SILENT_SAMPLE_COUNT_FOR_OUTAGE = 2;
 
-export interface MediaConnectionOptions extends NegotiatorOptions {
+interface MediaConnectionOptions extends NegotiatorOptions {
   isOfferer: boolean;
   remoteConnectionId: string;
   getVideoActivity(): VideoActivity;

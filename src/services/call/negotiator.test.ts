@@ -7,7 +7,7 @@ import {
   SIGNAL_TIMEOUT_MS,
 } from './negotiator';
 import { Offerer } from './offerer';
-import { PeerConnectionFactory } from './peerConnectionFactory';
+import { PeerLinkFactory } from './peerLinkFactory';
 
 interface Side {
   negotiator: Negotiator;
@@ -24,7 +24,11 @@ function createSide(Role: typeof Offerer | typeof Answerer): Side {
   const outbox: Signal[] = [];
   const noTrack = { track: null, maxBitrate: 0 };
   const negotiator = new Role({
-    connectionFactory: new PeerConnectionFactory(webRtc, []),
+    linkFactory: new PeerLinkFactory(webRtc, {
+      iceServers: [],
+      isOfferer: Role === Offerer,
+      isOtherSideWaiting: false,
+    }),
     sendSignal: signal => outbox.push(signal),
     getOutgoingMedia: () => ({ audio: noTrack, video: noTrack }),
     onChange: () => {},
@@ -98,6 +102,20 @@ test('adds a candidate that precedes its offer', async () => {
   expect(patient.webRtc.connections[0]?.remoteCandidates).toEqual([
     { candidate: 'candidate:offer', sdpMLineIndex: 0 },
   ]);
+});
+
+test('adds a candidate while a track is still being attached', async () => {
+  const [offer, candidate] = doctor.outbox;
+  await deliverSignals(patient, [offer!]);
+  const connection = patient.webRtc.connections[0]!;
+  const { sender } = connection.getTransceivers()[0]!;
+  await sender.replaceTrack({ kind: 'audio', enabled: true });
+  jest.spyOn(sender, 'replaceTrack').mockReturnValue(new Promise(() => {}));
+  patient.negotiator.updateOutgoingMedia();
+
+  await deliverSignals(patient, [candidate!]);
+
+  expect(connection.remoteCandidates).toHaveLength(1);
 });
 
 test('applies an answer that arrives twice only once', async () => {

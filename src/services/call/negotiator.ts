@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
-import type { PeerConnectionFactory } from './peerConnectionFactory';
-import { type OutgoingMedia, PeerLink } from './peerLink';
+import type { OutgoingMedia, PeerLink } from './peerLink';
+import type { PeerLinkFactory } from './peerLinkFactory';
 import { TaskQueue } from './taskQueue';
 import type { IceCandidate, MediaStream, StatsReport } from './webRtc';
 
@@ -15,7 +15,7 @@ export type Signal = Omit<
 >;
 
 export interface NegotiatorOptions {
-  connectionFactory: PeerConnectionFactory;
+  linkFactory: PeerLinkFactory;
   sendSignal(signal: Signal): void;
   getOutgoingMedia(): OutgoingMedia;
   /** Called when `isConnected` or `remoteStream` changes. */
@@ -52,15 +52,14 @@ export abstract class Negotiator {
   protected abstract processSignal(signal: Signal): Promise<void>;
   protected abstract handleTimeout(): void;
 
+  /** Candidates bypass the queue, so that ICE never waits for a track to be attached. */
   handleSignal(signal: Signal): void {
-    this.enqueue(async () => {
-      if (signal.type === 'candidate') {
-        this.pendingCandidates.push(signal);
-      } else {
-        await this.processSignal(signal);
-      }
-      await this.addPendingCandidates();
-    });
+    if (signal.type === 'candidate') {
+      this.pendingCandidates.push(signal);
+      this.addPendingCandidates();
+    } else {
+      this.enqueue(() => this.processSignal(signal));
+    }
   }
 
   updateOutgoingMedia(): void {
@@ -90,19 +89,16 @@ export abstract class Negotiator {
   protected replaceLink(generation: number): PeerLink {
     this.link?.close();
     this.generation = generation;
-    this.link = new PeerLink(
-      this.options.connectionFactory.createConnection(),
-      {
-        onDescription: ({ type, sdp }) => this.sendSignal({ type, sdp }),
-        onCandidate: candidate => this.sendCandidate(candidate),
-        onConnectedChange: isConnected =>
-          this.handleConnectedChange(isConnected),
-        onRemoteStream: stream => {
-          this.remoteStream = stream;
-          this.options.onChange();
-        },
+    this.link = this.options.linkFactory.createLink();
+    this.link.subscribe({
+      onDescription: ({ type, sdp }) => this.sendSignal({ type, sdp }),
+      onCandidate: candidate => this.sendCandidate(candidate),
+      onConnectedChange: isConnected => this.handleConnectedChange(isConnected),
+      onRemoteStream: stream => {
+        this.remoteStream = stream;
+        this.options.onChange();
       },
-    );
+    });
     this.isConnected = false;
     this.remoteStream = null;
     this.options.onChange();
@@ -119,6 +115,7 @@ export abstract class Negotiator {
   protected completeNegotiation(): void {
     this.isNegotiated = true;
     this.startRetryTimer(CONNECT_TIMEOUT_MS);
+    this.addPendingCandidates();
     this.updateOutgoingMedia();
   }
 
@@ -171,23 +168,24 @@ export abstract class Negotiator {
   }
 
   /** Adds the current offer's candidates, keeps those of later offers and drops the rest. */
-  private async addPendingCandidates(): Promise<void> {
-    if (!this.isNegotiated) {
+  private addPendingCandidates(): void {
+    if (this.isClosed || !this.isNegotiated) {
       return;
     }
     const signals = this.pendingCandidates;
     this.pendingCandidates = signals.filter(
       signal => signal.offer_number > this.offerNumber,
     );
-    await Promise.all(
-      signals.map(({ candidate, offer_number: offerNumber }) =>
-        candidate && offerNumber === this.offerNumber
-          ? this.link?.addCandidate({
-              candidate: candidate.candidate,
-              sdpMLineIndex: candidate.sdp_m_line_index,
-            })
-          : undefined,
-      ),
-    );
+    for (const { candidate, offer_number: offerNumber } of signals) {
+      if (candidate && offerNumber === this.offerNumber) {
+        this.link
+          ?.addCandidate({
+            candidate: candidate.candidate,
+            sdpMLineIndex: candidate.sdp_m_line_index,
+          })
+          // ICE continues with the other candidates.
+          .catch(() => {});
+      }
+    }
   }
 }

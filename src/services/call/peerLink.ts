@@ -9,7 +9,7 @@ import type {
   StatsReport,
 } from './webRtc';
 
-export interface OutgoingTrack {
+interface OutgoingTrack {
   /** Null sends nothing. */
   track: MediaTrack | null;
   /** Bits per second. */
@@ -21,7 +21,7 @@ export interface OutgoingMedia {
   video: OutgoingTrack;
 }
 
-export interface PeerLinkListener {
+interface PeerLinkListener {
   /** Called before the description is applied, so that both sides apply it at the same time. */
   onDescription(description: SessionDescription): void;
   onCandidate(candidate: IceCandidate): void;
@@ -34,12 +34,15 @@ export interface PeerLinkListener {
  * as `sendrecv`, so starting or stopping a track needs no further negotiation.
  */
 export class PeerLink {
+  private listener: PeerLinkListener | null = null;
+  private firstOffer: Promise<SessionDescription> | null = null;
   private isClosed = false;
 
-  constructor(
-    private readonly connection: PeerConnection,
-    private readonly listener: PeerLinkListener,
-  ) {
+  constructor(private readonly connection: PeerConnection) {}
+
+  /** Call it once, before the first description is exchanged. */
+  subscribe(listener: PeerLinkListener): void {
+    this.listener = listener;
     this.connection.addEventListener('icecandidate', ({ candidate }) => {
       if (!this.isClosed && candidate?.candidate) {
         listener.onCandidate(candidate);
@@ -62,16 +65,21 @@ export class PeerLink {
     );
   }
 
-  /** Makes the first offer, or an ICE restart on later calls. */
+  /** Creates the offer that `makeOffer` sends first. It causes no network traffic. */
+  prepareFirstOffer(): void {
+    this.connection.addTransceiver('audio', { direction: 'sendrecv' });
+    this.connection.addTransceiver('video', { direction: 'sendrecv' });
+    this.firstOffer = this.connection.createOffer({ iceRestart: false });
+    // A failure surfaces in `makeOffer`, which is not called if nobody joins.
+    this.firstOffer.catch(() => {});
+  }
+
+  /** Makes the prepared offer, or an ICE restart on later calls. */
   async makeOffer(): Promise<void> {
-    const iceRestart = this.connection.getTransceivers().length > 0;
-    if (!iceRestart) {
-      this.connection.addTransceiver('audio', { direction: 'sendrecv' });
-      this.connection.addTransceiver('video', { direction: 'sendrecv' });
-    }
-    await this.setLocalDescription(
-      await this.connection.createOffer({ iceRestart }),
-    );
+    const offer =
+      this.firstOffer ?? this.connection.createOffer({ iceRestart: true });
+    this.firstOffer = null;
+    await this.setLocalDescription(await offer);
   }
 
   async answerOffer(sdp: string): Promise<void> {
@@ -120,7 +128,7 @@ export class PeerLink {
     description: SessionDescription,
   ): Promise<void> {
     if (!this.isClosed) {
-      this.listener.onDescription(description);
+      this.listener?.onDescription(description);
       await this.connection.setLocalDescription(description);
     }
   }

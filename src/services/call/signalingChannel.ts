@@ -15,7 +15,7 @@ export type CallSocket = Pick<
 >;
 export type Participant = Schemas['CallParticipant'];
 
-export interface SignalingListener {
+interface SignalingListener {
   /** Called when `isOnline` or `otherParticipant` changes. */
   onChange(): void;
   onSignal(signal: Signal): void;

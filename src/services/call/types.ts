@@ -13,7 +13,7 @@ export type CameraState =
   | { status: 'closed' | 'failed' }
   | { status: 'open'; stream: MediaStream; facing: CameraFacing };
 
-export type ActiveCallStatus =
+type ActiveCallStatus =
   'joining' | 'waiting' | 'connecting' | 'connected' | 'reconnecting';
 
 const FINAL_STATUSES = [
@@ -84,7 +84,7 @@ export interface CallOptions {
 export type CallAccess = Pick<
   Schemas['CallAccess'],
   'call_channel' | 'connection_id' | 'ice_servers'
->;
+> & { appointment: Pick<Schemas['Appointment'], 'is_other_side_in_call'> };
 
 /** One entry into a call. Rejoining starts a new session. */
 export interface CallSession {

@@ -36,7 +36,7 @@ export interface IceServer {
   credential: string;
 }
 
-export interface Encoding {
+interface Encoding {
   active?: boolean;
   maxBitrate?: number | null;
 }
@@ -108,6 +108,8 @@ export interface PeerConnection {
 export interface PeerConfiguration {
   iceServers: IceServer[];
   bundlePolicy: 'max-bundle';
+  /** 1 gathers candidates before a description is set. react-native-webrtc ignores it on iOS. */
+  iceCandidatePoolSize: number;
 }
 
 export interface WebRtc {

@@ -7,8 +7,8 @@ import {
 import type { Camera } from './camera';
 import { LocalCapture } from './localCapture';
 import { MediaConnection } from './mediaConnection';
-import { PeerConnectionFactory } from './peerConnectionFactory';
 import type { OutgoingMedia } from './peerLink';
+import { PeerLinkFactory } from './peerLinkFactory';
 import { leaveChannel, SignalingChannel } from './signalingChannel';
 import type {
   AudioSession,
@@ -23,7 +23,7 @@ import type {
 } from './types';
 import type { WebRtc } from './webRtc';
 
-export const RECONNECT_TIMEOUT_MS = 60_000;
+const RECONNECT_TIMEOUT_MS = 60_000;
 
 /** Bits per second. `reducedAudio` is still clear speech, and fits a 2G link with its headers. */
 export const MAX_BITRATES = {
@@ -32,7 +32,7 @@ export const MAX_BITRATES = {
   video: 800_000,
 };
 
-export interface SessionDevices {
+interface SessionDevices {
   webRtc: WebRtc;
   camera: Camera;
   audioSession: AudioSession;
@@ -43,10 +43,11 @@ export class WebRtcCallSession implements CallSession {
   readonly state: MutableObservable<CallState>;
 
   private readonly capture: LocalCapture;
+  private readonly isOfferer: boolean;
   private settings: CallSettings;
   private channel: SignalingChannel | null = null;
   private media: MediaConnection | null = null;
-  private connectionFactory: PeerConnectionFactory | null = null;
+  private linkFactory: PeerLinkFactory | null = null;
   private finalStatus: FinalCallStatus | null = null;
   private joinError: unknown = null;
   private isInBackground = false;
@@ -59,6 +60,7 @@ export class WebRtcCallSession implements CallSession {
     private readonly devices: SessionDevices,
     private readonly options: CallOptions,
   ) {
+    this.isOfferer = options.role === 'doctor';
     this.settings = options.settings;
     this.capture = new LocalCapture(devices.webRtc, devices.camera, () =>
       this.update(),
@@ -124,10 +126,11 @@ export class WebRtcCallSession implements CallSession {
     });
     // The first update is sent before the connection is created, so that the two overlap.
     this.update();
-    this.connectionFactory = new PeerConnectionFactory(
-      this.devices.webRtc,
-      access.ice_servers,
-    );
+    this.linkFactory = new PeerLinkFactory(this.devices.webRtc, {
+      iceServers: access.ice_servers,
+      isOfferer: this.isOfferer,
+      isOtherSideWaiting: access.appointment.is_other_side_in_call,
+    });
   }
 
   finish(status: FinalCallStatus): void {
@@ -138,7 +141,7 @@ export class WebRtcCallSession implements CallSession {
     this.media?.close();
     this.media = null;
     this.capture.release();
-    this.connectionFactory?.close();
+    this.linkFactory?.close();
     this.channel?.close();
     this.devices.audioSession.stop();
     this.setReconnecting(false);
@@ -184,14 +187,10 @@ export class WebRtcCallSession implements CallSession {
       this.media?.close();
       this.media = null;
     }
-    if (
-      !this.media &&
-      this.connectionFactory &&
-      other?.presence === 'present'
-    ) {
+    if (!this.media && this.linkFactory && other?.presence === 'present') {
       this.media = new MediaConnection({
-        connectionFactory: this.connectionFactory,
-        isOfferer: this.options.role === 'doctor',
+        linkFactory: this.linkFactory,
+        isOfferer: this.isOfferer,
         remoteConnectionId: other.connection_id,
         sendSignal: signal => this.channel?.sendSignal(signal),
         getOutgoingMedia: () => this.getOutgoingMedia(),

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { isConnectionError, type ApiError } from '../api/apiError';
+import { ChangeRefetcher } from '../api/changeRefetcher';
 import { createApiClient, type ApiClient } from '../api/client';
 import type { ServerConnection } from '../api/connection';
 import {
@@ -26,6 +27,7 @@ export interface ActiveSession {
   storage: UserStorage;
   socket: ManagedSocketService;
   queryClient: QueryClient;
+  changeRefetcher: ChangeRefetcher;
   offlineCacheOptions: OfflineCacheOptions;
   storeUser: (user: Schemas['User']) => void;
   /** Ends the session on the server. */
@@ -34,7 +36,7 @@ export interface ActiveSession {
   close: () => Promise<void>;
 }
 
-export interface ActiveSessionOptions {
+interface ActiveSessionOptions {
   services: Services;
   connection: ServerConnection;
   storedSession: StoredSession;
@@ -49,6 +51,7 @@ export function createActiveSession(
   const baseUrl = services.config.apiUrl;
   const abortController = new AbortController();
   const queryClient = createQueryClient();
+  const changeRefetcher = new ChangeRefetcher(queryClient);
   const storage = createUserStorage(
     services.storage,
     storedSession.encryptionKey,
@@ -80,9 +83,8 @@ export function createActiveSession(
     // `GET /me` answers 401 if the cause is that the session has ended.
     onRefusal: () => void invalidateRoots(queryClient, ['me']),
   });
-  socket.on(
-    'resource:changed',
-    event => void invalidateRoots(queryClient, event.resources),
+  socket.on('resource:changed', event =>
+    changeRefetcher.handleChange(event.resources),
   );
   socket.subscribeToStatus(isReady => {
     // Events sent while the socket was down are lost.
@@ -97,6 +99,7 @@ export function createActiveSession(
     storage,
     socket,
     queryClient,
+    changeRefetcher,
     offlineCacheOptions: createOfflineCacheOptions(
       storage,
       services.deviceInfo.appVersion,
