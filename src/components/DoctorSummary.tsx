@@ -8,6 +8,8 @@ import { DoctorAvatar } from './DoctorAvatar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface DoctorSummaryProps {
   doctor: Omit<Schemas['DoctorSummary'], 'years_experience' | 'fee_egp'>;
   /** Follows the specialty on the second line. */
@@ -24,8 +26,7 @@ export function DoctorSummary({
   caption,
   trailing,
 }: DoctorSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDetails, formatDoctorName, selectLocalized } = useFormatters();
+  const { formatDetails, selectLocalized } = useFormatters();
   const specialtyName = selectLocalized(
     doctor.specialty.name_ar,
     doctor.specialty.name_en,
@@ -35,16 +36,7 @@ export function DoctorSummary({
       <DoctorAvatar doctor={doctor} />
       <View style={styles.content}>
         <View style={styles.lines}>
-          <View style={styles.nameRow}>
-            <Text variant="heading" style={styles.name}>
-              {formatDoctorName(doctor)}
-            </Text>
-            {doctor.is_verified && (
-              <View accessible role="img" aria-label={t('verified')}>
-                <Icon name="shield-checkmark" size={16} />
-              </View>
-            )}
-          </View>
+          <DoctorName doctor={doctor} />
           <Text variant="bodySmall" color="textMuted">
             {formatDetails([specialtyName, detail])}
           </Text>
@@ -60,6 +52,31 @@ export function DoctorSummary({
   );
 }
 
+/** The shield is a glyph of the name's paragraph, so it follows the last word when the name wraps. */
+function DoctorName({
+  doctor,
+}: Pick<DoctorSummaryProps, 'doctor'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDoctorName, formatList } = useFormatters();
+  const name = formatDoctorName(doctor);
+  if (!doctor.is_verified) {
+    return <Text variant="heading">{name}</Text>;
+  }
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={formatList([name, t('verified')])}
+    >
+      <Text variant="heading">
+        <Text variant="heading">{name}</Text>
+        {NO_BREAK_SPACE}
+        <Icon name="shield-checkmark" size={16} />
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: {
@@ -71,6 +88,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   lines: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
 });

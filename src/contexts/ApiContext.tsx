@@ -13,10 +13,10 @@ import {
   type ServerConnection,
 } from '../services/api/connection';
 import type { ServerClock } from '../services/api/serverClock';
-import { SECOND_MS } from '../utils/time';
 import { useActiveSession } from './ActiveSessionContext';
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
+import { useDeviceNow } from './useDeviceNow';
 import { useObservable } from './useObservable';
 
 const [ServerConnectionContext, useServerConnection] =
@@ -63,14 +63,7 @@ export function useServerClock(): ServerClock {
 }
 
 /** Server time in epoch milliseconds, refreshed every `intervalMs`. Compare deadlines with it. */
-export function useServerNow(intervalMs: number = SECOND_MS): number {
+export function useServerNow(intervalMs?: number): number {
   const offsetMs = useObservable(useServerClock().offsetMs);
-  const [deviceNow, setDeviceNow] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setDeviceNow(Date.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs]);
-
-  return deviceNow + offsetMs;
+  return useDeviceNow(intervalMs) + offsetMs;
 }

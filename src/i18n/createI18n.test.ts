@@ -15,7 +15,7 @@ test('selects Arabic plural forms without a built-in Intl.PluralRules, as on Her
 
   expect([2, 3, 11].map(count => t('time.years', { count }))).toEqual([
     'سنتان',
-    '٣ سنوات',
-    '١١ سنة',
+    '٣\u00A0سنوات',
+    '١١\u00A0سنة',
   ]);
 });

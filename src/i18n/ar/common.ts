@@ -103,9 +103,9 @@ export const common = {
     years_zero: 'أقل من سنة',
     years_one: 'سنة',
     years_two: 'سنتان',
-    years_few: '{{count, number}} سنوات',
-    years_many: '{{count, number}} سنة',
-    years_other: '{{count, number}} سنة',
+    years_few: '{{count, number}}\u00A0سنوات',
+    years_many: '{{count, number}}\u00A0سنة',
+    years_other: '{{count, number}}\u00A0سنة',
   },
   appointmentStatus: {
     pending_payment: 'بانتظار الدفع',

@@ -87,8 +87,8 @@ export const common = {
     hours_other: '{{count, number}} hours',
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',
-    years_one: '{{count, number}} year',
-    years_other: '{{count, number}} years',
+    years_one: '{{count, number}}\u00A0year',
+    years_other: '{{count, number}}\u00A0years',
   },
   appointmentStatus: {
     pending_payment: 'Payment due',

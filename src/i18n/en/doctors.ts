@@ -8,8 +8,8 @@ export const doctors = {
     offline: 'You’re offline. This is the saved list, and booking is paused.',
   },
   card: {
-    experience_one: '{{count, number}} year',
-    experience_other: '{{count, number}} years',
+    experience_one: '{{count, number}}\u00A0year',
+    experience_other: '{{count, number}}\u00A0years',
     nextAvailable: 'Next available: {{day}}',
     noSlots: 'No free times in the next two weeks',
     allTimes: 'All times',

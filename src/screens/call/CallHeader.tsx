@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useDeviceNow } from '../../contexts/useDeviceNow';
+import { useDirection } from '../../i18n/locale';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QualityRating } from '../../services/call/types';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { SECOND_MS } from '../../utils/time';
 import { SignalBars } from './SignalBars';
-import { useDeviceNow } from './useDeviceNow';
+
+const DIGIT_WIDTH = 8;
 
 interface CallHeaderProps {
   name: string;
@@ -82,9 +85,29 @@ function CallTimer({ connectedAt }: { connectedAt: number }): ReactElement {
       style={styles.timer}
     >
       <Icon name="lock-closed" size={12} color="onCall" />
-      <Text variant="label" color="onCall" direction="ltr">
-        {duration}
-      </Text>
+      <TabularDigits text={duration} />
+    </View>
+  );
+}
+
+/** Gives each character the same width. Cairo's Arabic zero is a narrow dot that touches its neighbours. */
+function TabularDigits({ text }: { text: string }): ReactElement {
+  const minWidth = DIGIT_WIDTH * useWindowDimensions().fontScale;
+  // Numbers read from left to right in both languages.
+  const flexDirection = useDirection() === 'rtl' ? 'row-reverse' : 'row';
+  return (
+    <View style={{ flexDirection }}>
+      {Array.from(text, (character, index) => (
+        <Text
+          key={index}
+          variant="label"
+          color="onCall"
+          align="center"
+          style={{ minWidth }}
+        >
+          {character}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useDeviceNow } from '../../contexts/useDeviceNow';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Schemas } from '../../services/api/types';
 import type { CallState } from '../../services/call/types';
@@ -10,7 +11,6 @@ import { createThemedStyles, useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { SECOND_MS } from '../../utils/time';
 import { OtherSideAvatar, useOtherSide } from './otherSide';
-import { useDeviceNow } from './useDeviceNow';
 
 const AVATAR_SIZE = 80;
 

@@ -24,6 +24,8 @@ export type DeviceSettings = Pick<
 // The preview takes the height that the checks and the join buttons leave.
 const RESERVED_HEIGHT = 540;
 const MIN_PREVIEW_HEIGHT = 176;
+/** The pre-call check scrolls in a window shorter than this. */
+export const MIN_UNSCROLLED_HEIGHT = RESERVED_HEIGHT + MIN_PREVIEW_HEIGHT;
 
 interface CameraPreviewProps {
   camera: CameraState;

@@ -1,6 +1,7 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -8,7 +9,11 @@ import { Screen } from '../../components/Screen';
 import type { RootStackParamList, ScreenProps } from '../../routes/types';
 import { useAppointment } from '../../services/api/appointments';
 import type { Schemas } from '../../services/api/types';
-import { CameraPreview, type DeviceSettings } from './CameraPreview';
+import {
+  CameraPreview,
+  type DeviceSettings,
+  MIN_UNSCROLLED_HEIGHT,
+} from './CameraPreview';
 import { DeviceChecks } from './DeviceChecks';
 import { JoinActions } from './JoinActions';
 import { PermissionNotice } from './PermissionNotice';
@@ -60,6 +65,10 @@ function PreCallCheck({
   const hasCamera = permissions?.camera === 'granted';
   const isCameraOff = settings.isCameraOff || !hasCamera;
   const camera = useCameraPreview(isCameraOff ? null : settings.cameraFacing);
+  const isShortWindow = useWindowDimensions().height < MIN_UNSCROLLED_HEIGHT;
+  const presenceCard = appointment && (
+    <PresenceCard appointment={appointment} />
+  );
 
   const join = (appointmentId: string, audioOnly: boolean): void => {
     const params: RootStackParamList['Call'] = {
@@ -97,12 +106,14 @@ function PreCallCheck({
         settings={settings}
         onChange={changes => setSettings({ ...settings, ...changes })}
       />
+      {/* Above the checks, the card is visible without scrolling. */}
+      {isShortWindow && presenceCard}
       <DeviceChecks
         camera={camera}
         permissions={permissions}
         settings={settings}
       />
-      {appointment && <PresenceCard appointment={appointment} />}
+      {!isShortWindow && presenceCard}
     </Screen>
   );
 }
