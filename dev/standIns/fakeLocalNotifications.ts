@@ -4,7 +4,7 @@ import type {
 } from '../../src/services/device/localNotifications';
 import { createPressDispatcher } from '../../src/services/device/pressDispatcher';
 
-export type ScheduledNotification = LocalNotification & { timestamp: number };
+type ScheduledNotification = LocalNotification & { timestamp: number };
 
 export interface FakeLocalNotifications extends LocalNotificationService {
   /** One entry per `displayNotification` call that has not been cancelled. */

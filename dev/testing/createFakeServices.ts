@@ -24,7 +24,7 @@ import { createFakeStorage } from './fakeStorage';
 import { readSampleImage, SAMPLE_IMAGE } from './sampleImage';
 
 /** The state that survives a restart. Two `FakeServices` that share it are one device. */
-export interface DeviceStorage {
+interface DeviceStorage {
   items: Map<string, string>;
   secureItems: Map<string, string>;
 }
@@ -62,7 +62,7 @@ export interface FakeServices extends Services {
   call: ScriptedCallService;
 }
 
-export function createDeviceStorage(): DeviceStorage {
+function createDeviceStorage(): DeviceStorage {
   return { items: new Map(), secureItems: new Map() };
 }
 

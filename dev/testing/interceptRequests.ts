@@ -4,12 +4,12 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 
-export type RequestHandler = (
+type RequestHandler = (
   config: AxiosRequestConfig,
   sendRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-export interface RequestInterceptor {
+interface RequestInterceptor {
   /** The path of each request so far. */
   paths: string[];
   /** Routes later requests through `handler`, or straight to the server if it is null. */

@@ -16,7 +16,7 @@ export interface TestUser {
   api: ApiClient;
 }
 
-export interface DoctorOptions {
+interface DoctorOptions {
   status?: Schemas['DoctorStatus'];
   credentials?: Partial<Schemas['CredentialsRequest']>;
   availability?: Schemas['AvailabilityRequest'];

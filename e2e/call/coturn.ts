@@ -10,7 +10,7 @@ import { test as base, expect } from '../support/fixtures';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
-export interface TurnServer {
+interface TurnServer {
   url: string;
   secret: string;
 }

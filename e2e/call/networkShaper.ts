@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface LinkCondition {
+interface LinkCondition {
   /** In each direction. */
   kilobitsPerSecond?: number;
   lossPercent?: number;

@@ -13,7 +13,7 @@ import {
 } from '../utils/time';
 import type { Locale } from './locale';
 
-export interface DoctorNames {
+interface DoctorNames {
   full_name_ar: string;
   full_name_en: string;
 }

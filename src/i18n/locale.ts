@@ -8,7 +8,7 @@ export function toLocale(language: string | undefined): Locale {
   return language === 'en' ? 'en' : 'ar';
 }
 
-export function getLocaleDirection(locale: Locale): Direction {
+function getLocaleDirection(locale: Locale): Direction {
   return locale === 'ar' ? 'rtl' : 'ltr';
 }
 

@@ -80,9 +80,3 @@ export type PatientTabScreenProps<Name extends keyof PatientTabParamList> =
     BottomTabScreenProps<PatientTabParamList, Name>,
     NativeStackScreenProps<RootStackParamList>
   >;
-
-export type DoctorTabScreenProps<Name extends keyof DoctorTabParamList> =
-  CompositeScreenProps<
-    BottomTabScreenProps<DoctorTabParamList, Name>,
-    NativeStackScreenProps<RootStackParamList>
-  >;

@@ -8,7 +8,7 @@ const HOLD_DURATION_MS = 24 * HOUR_MS;
 const HOLD_CUTOFF_MS = HOUR_MS;
 
 /** `unavailable`: the status or the doctor's absence allows no call at any time. */
-export type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
+type JoinState = 'unavailable' | 'not_open' | 'open' | 'closed';
 
 /** Compares the server's join window with `now`, which is server time in epoch milliseconds. */
 export function getJoinState(appointment: Appointment, now: number): JoinState {

@@ -10,8 +10,7 @@ import {
   type CredentialsForm,
 } from './credentialsSchema';
 
-export type DraftStatus =
-  'unchanged' | 'saving' | 'saved' | 'invalid' | 'failed';
+type DraftStatus = 'unchanged' | 'saving' | 'saved' | 'invalid' | 'failed';
 
 const DEBOUNCE_MS = 800;
 

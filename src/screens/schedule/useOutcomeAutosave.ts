@@ -43,7 +43,7 @@ interface AutosaveOptions {
   isPaused: boolean;
 }
 
-export interface OutcomeAutosave {
+interface OutcomeAutosave {
   /** `local`: the device has changes that the server could not be given yet. */
   status: 'saved' | 'saving' | 'local';
   saveNow: () => Promise<Schemas['Outcome']>;

@@ -3,7 +3,7 @@ import type { paths } from './schema.gen';
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 /** The path templates of the contract that define `Method`. */
-export type PathWithMethod<Method extends HttpMethod> = {
+type PathWithMethod<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends { responses: unknown }
     ? Path
     : never;
@@ -17,7 +17,7 @@ type ResponseContent<Response> = Response extends { content: infer Content }
     : ArrayBuffer
   : undefined;
 
-export type ResponseBody<Operation> = Operation extends {
+type ResponseBody<Operation> = Operation extends {
   responses: infer Responses;
 }
   ? ResponseContent<Responses[keyof Responses & SuccessStatus]>
@@ -56,7 +56,7 @@ type RequestOptions<Operation> = ParameterOptions<Operation> &
   TransportOptions;
 
 /** The options argument is optional unless the operation has a required parameter or body. */
-export type RequestArguments<Operation> =
+type RequestArguments<Operation> =
   Record<never, never> extends RequestOptions<Operation>
     ? [options?: RequestOptions<Operation>]
     : [options: RequestOptions<Operation>];

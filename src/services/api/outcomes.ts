@@ -17,7 +17,7 @@ import type { Schemas } from './types';
 
 type Outcome = Schemas['Outcome'];
 type OutcomeList = Schemas['OutcomeList'];
-export type PagedOutcomes = UseInfiniteQueryResult<Outcome[]>;
+type PagedOutcomes = UseInfiniteQueryResult<Outcome[]>;
 
 const recordKey = [...queryKeys.outcomes, 'record'];
 
@@ -88,7 +88,7 @@ export function useOutcomePreview(outcomeId: string): UseQueryResult<Outcome> {
   });
 }
 
-export interface VisitOutcomes {
+interface VisitOutcomes {
   draft?: Outcome;
   /** The signed outcome that no correction has superseded. */
   signed?: Outcome;

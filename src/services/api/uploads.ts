@@ -13,7 +13,7 @@ import type { Schemas } from './types';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export interface UploadRequest {
+interface UploadRequest {
   uri: string;
   purpose: Schemas['UploadPurpose'];
   onProgress?: (progress: number) => void;
@@ -35,7 +35,7 @@ export async function uploadImage(
   return upload.path;
 }
 
-export interface ImageUploader {
+interface ImageUploader {
   /** Resolves to the uploaded image's path. */
   upload: (image: Pick<PickedImage, 'uri'>) => Promise<string>;
   /** The sent fraction, from 0 to 1. */

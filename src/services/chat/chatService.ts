@@ -19,7 +19,7 @@ import {
 /** Events within this time share one refetch of the thread list. */
 const LIST_REFRESH_DELAY_MS = 300;
 
-export interface ChatService {
+interface ChatService {
   queue: MessageQueue;
   /** Sends the queue and applies socket events to the query cache, until the returned function is called. */
   start: () => () => void;

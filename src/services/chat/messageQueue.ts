@@ -53,7 +53,7 @@ export interface MessageQueue {
   start: () => () => void;
 }
 
-export interface MessageQueueOptions {
+interface MessageQueueOptions {
   socket: SocketService;
   storage: UserStorage;
   /** Resolves to the attachment path. */

@@ -3,7 +3,7 @@ import type {
   NotificationData,
 } from './localNotifications';
 
-export interface PressDispatcher {
+interface PressDispatcher {
   dispatchPress(data: NotificationData): void;
   subscribeToPresses: LocalNotificationService['subscribeToPresses'];
 }

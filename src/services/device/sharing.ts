@@ -1,4 +1,4 @@
-export interface SharedJsonFile {
+interface SharedJsonFile {
   /** The file name without its extension. */
   baseName: string;
   /** The serialized JSON. */

@@ -3,9 +3,9 @@ import type { i18n as I18n } from 'i18next';
 import type { Schemas } from '../api/types';
 import type { LocalNotification } from '../device/localNotifications';
 
-export type ChannelId = 'updates' | 'messages' | 'reminders';
+type ChannelId = 'updates' | 'messages' | 'reminders';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

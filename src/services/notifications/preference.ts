@@ -4,7 +4,7 @@ import type { UserStorage } from '../session/userStorage';
 const STORAGE_KEY = 'notificationPreference';
 
 /** The user's answer on this device. It is absent until they give one, and after sign-out. */
-export type NotificationPreference =
+type NotificationPreference =
   { isEnabled: true; pushToken: string } | { isEnabled: false };
 
 /** `blocked`: the user opted in, but the system's permission is off. */

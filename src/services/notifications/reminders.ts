@@ -20,7 +20,7 @@ const HOLD_REMINDER_LEAD_MS = HOUR_MS;
 /** Android can fire an inexact alarm this late, so a sync keeps a trigger that is overdue by less. */
 const MAX_TRIGGER_DELAY_MS = HOUR_MS;
 
-export interface Reminder {
+interface Reminder {
   kind: ReminderKind;
   appointmentId: string;
   /** Server time in epoch milliseconds. */

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { readStoredSession } from './storedSession';
 import { createUserStorage, type UserStorage } from './userStorage';
 
-export interface BackgroundSession {
+interface BackgroundSession {
   api: ApiClient;
   user: Schemas['User'];
   storage: UserStorage;

@@ -11,8 +11,7 @@ import {
 } from './storedSession';
 import { wipeUserStorage } from './userStorage';
 
-export type SignOutReason =
-  'user_request' | 'session_expired' | 'account_deleted';
+type SignOutReason = 'user_request' | 'session_expired' | 'account_deleted';
 
 export type SessionState =
   | { status: 'loading' }

@@ -40,7 +40,7 @@ export interface ManagedSocketService extends SocketService {
   retryNow: () => void;
 }
 
-export interface SocketServiceOptions {
+interface SocketServiceOptions {
   url: string;
   token: string;
   connectivity: ConnectivityService;
