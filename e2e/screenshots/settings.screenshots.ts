@@ -80,7 +80,8 @@ defineScenario('account deletion', async context => {
   await page
     .getByLabel(i18n.t('payment:ownAddress.instapay'))
     .fill('omar@instapay');
-  await pressButton(page, i18n.t('actions.save'));
+  // In Arabic, the word for "wallet" in another button contains the word for "save".
+  await pressButton(page, new RegExp(`^${i18n.t('actions.save')}$`));
   await captureText('11-deletion-destination', 'omar@instapay');
 
   await pressButton(page, i18n.t('settings:deletion.action'));

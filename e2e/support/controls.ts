@@ -1,15 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-/**
- * The last visible control with this role whose accessible name contains `name`. A sheet follows
- * its screen in the document, so the sheet's control is the one found.
- */
+/** The first visible control with this role whose accessible name contains `name`. */
 export function findControl(
   page: Page,
   role: 'button' | 'radio' | 'tab',
   name: string | RegExp,
 ): Locator {
-  return page.getByRole(role, { name }).filter({ visible: true }).last();
+  return page.getByRole(role, { name }).filter({ visible: true }).first();
 }
 
 export async function pressButton(

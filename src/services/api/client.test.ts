@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -102,3 +103,19 @@ test('drops a reply that arrives after the session ended', async () => {
     status: undefined,
   });
 });
+
+test.each<[string, RequestListener]>([
+  ['a reply', (_request, response) => response.end('{}')],
+  ['an error reply', (_request, response) => response.writeHead(500).end()],
+  ['a lost connection', request => request.destroy()],
+])(
+  "leaves no listener on the session's signal after %s",
+  async (_outcome, listener) => {
+    const { signal } = new AbortController();
+    const api = await createClientOf(listener, { signal });
+
+    await Promise.allSettled([api.get('/me')]);
+
+    expect(getEventListeners(signal, 'abort')).toEqual([]);
+  },
+);
