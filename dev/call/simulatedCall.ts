@@ -9,15 +9,27 @@ export const AUDIO_AND_VIDEO = {
 };
 export const AUDIO_ONLY = { patient: ['audio'], doctor: ['audio'] };
 
+interface DevicePair {
+  patientDevice: SimulatedDevice;
+  doctorDevice: SimulatedDevice;
+  setNetwork: (network: NetworkCondition) => void;
+  getSentKinds: () => { patient: string[]; doctor: string[] };
+}
+
+interface ConnectedCall extends DevicePair {
+  patient: CallSession;
+  doctor: CallSession;
+}
+
 /** A patient's and a doctor's phone on one relay, for tests that use Jest's fake timers. */
-export function createDevicePair() {
+export function createDevicePair(): DevicePair {
   const [patientSocket, doctorSocket] = FakeCallSocket.createPair();
   const patientDevice = new SimulatedDevice(patientSocket);
   const doctorDevice = new SimulatedDevice(doctorSocket);
   return {
     patientDevice,
     doctorDevice,
-    setNetwork: (network: NetworkCondition) =>
+    setNetwork: network =>
       setNetworkBetween(patientDevice, doctorDevice, network),
     getSentKinds: () => ({
       patient: patientDevice.webRtc.getSentKinds(),
@@ -27,7 +39,7 @@ export function createDevicePair() {
 }
 
 /** Joins on both phones, and waits until each has sampled the connection. */
-export async function connectCall() {
+export async function connectCall(): Promise<ConnectedCall> {
   const devices = createDevicePair();
   const patient = devices.patientDevice.startCall('patient');
   const doctor = devices.doctorDevice.startCall('doctor');
