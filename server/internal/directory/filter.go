@@ -14,9 +14,11 @@ import (
 // maxSelectiveMatchCount is about where sorting the matches costs as much as testing doctors in slot order.
 const maxSelectiveMatchCount = 100
 
+const verifiedCondition = "doctors.status = 'verified'"
+
 // buildFilter returns the condition on doctors for every parameter but the specialty and the date.
 func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, error) {
-	filter := clause.Expr{SQL: "doctors.status = 'verified'"}
+	filter := clause.Expr{SQL: verifiedCondition}
 	addCondition := func(sql string, value any) {
 		filter.SQL += " AND " + sql
 		filter.Vars = append(filter.Vars, value)
@@ -54,7 +56,8 @@ func resolveSelectiveFilter(tx *database.Tx, filter clause.Expr) (clause.Expr, e
 	case len(matchIDs) == 0:
 		return clause.Expr{SQL: "false"}, nil
 	case len(matchIDs) <= maxSelectiveMatchCount:
-		return clause.Expr{SQL: "doctors.user_id = ANY(?)", Vars: []any{matchIDs}}, nil
+		// A match can be revoked or deleted before the page is read.
+		return clause.Expr{SQL: verifiedCondition + " AND doctors.user_id = ANY(?)", Vars: []any{matchIDs}}, nil
 	default:
 		return filter, nil
 	}

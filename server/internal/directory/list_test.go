@@ -3,6 +3,7 @@ package directory_test
 import (
 	"net/http"
 	"net/url"
+	"sync"
 	"testing"
 	"time"
 
@@ -62,6 +63,26 @@ func TestUnverifiedDoctorHidden(t *testing.T) {
 	verified := s.NewVerifiedDoctor()
 
 	assert.Equal(t, []uuid.UUID{verified.UserID}, listDoctorIDs(s.NewPatient(), "specialty_id=3"))
+}
+
+func TestDoctorRevokedDuringAFilteredListIsHidden(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	doctor, patient := newDoctorWithWindow(s, sunday, "12:00", "13:00"), s.NewPatient()
+	// The table lock stops the request between resolving its filter and reading the page.
+	revocation := s.Autocommit().Begin()
+	defer revocation.Rollback()
+	require.NoError(t, revocation.Exec("LOCK TABLE doctor_free_slots").Error)
+	var response *servertest.Response
+	var request sync.WaitGroup
+	request.Go(func() { response = patient.Get("/doctors?max_fee_egp=100000") })
+	s.WaitForBlockedStatements(1)
+
+	require.NoError(t, revocation.Exec("UPDATE doctors SET status = 'rejected' WHERE user_id = ?", doctor.UserID).Error)
+	require.NoError(t, revocation.Commit().Error)
+
+	request.Wait()
+	assert.Empty(t, servertest.Decode[api.DoctorList](response).Items)
 }
 
 func TestRevokedDoctorCannotBeListedOpenedOrBooked(t *testing.T) {

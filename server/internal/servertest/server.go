@@ -133,6 +133,17 @@ func (s *Server) CountRows(table string) int {
 	return int(rowCount)
 }
 
+// WaitForBlockedStatements waits until expectedCount statements wait for a lock.
+func (s *Server) WaitForBlockedStatements(expectedCount int64) {
+	s.t.Helper()
+	s.WaitUntil("the statements are blocked", func() bool {
+		var rowCount int64
+		query := s.Autocommit().Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'")
+		require.NoError(s.t, query.Count(&rowCount).Error)
+		return rowCount >= expectedCount
+	})
+}
+
 // RunPeriodicJobs runs every periodic job once, at the clock's time.
 func (s *Server) RunPeriodicJobs() {
 	s.t.Helper()
