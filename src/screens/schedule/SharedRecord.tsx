@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { isAccessError } from '../../services/api/apiError';
@@ -70,14 +70,7 @@ function SharedOutcomes({ appointment }: Props): ReactElement {
       {outcomes.map(outcome => (
         <OutcomeCard key={outcome.id} outcome={outcome} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('visit.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton label={t('visit.showMore')} query={query} />
     </>
   );
 }

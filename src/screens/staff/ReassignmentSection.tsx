@@ -7,6 +7,7 @@ import { DoctorSummary } from '../../components/DoctorSummary';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useToast } from '../../components/Toast';
 import { useIsOnline } from '../../contexts/ApiContext';
@@ -129,15 +130,7 @@ function Candidates({
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('reassignment.moreCandidates')}
-          isLoading={query.isFetchingNextPage}
-          isDisabled={!isOnline}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton label={t('reassignment.moreCandidates')} query={query} />
     </>
   );
 }

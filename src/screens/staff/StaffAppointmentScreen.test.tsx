@@ -3,6 +3,10 @@ import { Linking } from 'react-native';
 
 import { reportAbsence } from '../../../dev/testing/appointmentChanges';
 import { createVisit } from '../../../dev/testing/appointments';
+import {
+  failWithTimeout,
+  setUpRequestInterceptor,
+} from '../../../dev/testing/interceptRequests';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/screenActions';
 import { setUpTestServer } from '../../../dev/testing/testServer';
@@ -13,6 +17,9 @@ import {
 } from '../../../dev/testing/users';
 
 const server = setUpTestServer();
+const interceptor = setUpRequestInterceptor();
+
+const CANDIDATE_PAGE_SIZE = 20;
 
 async function findByReference(reference: string) {
   await renderApp(server, { user: await createStaff(server) });
@@ -20,6 +27,20 @@ async function findByReference(reference: string) {
     await screen.findByLabelText('Find by reference'),
     reference,
   );
+}
+
+/** Opens an appointment whose second page of candidates holds Dr. Karim Adel. */
+async function openPagedCandidates() {
+  const { appointment } = await createVisit(server);
+  await createDoctor(server, {
+    credentials: { full_name_en: 'Karim Adel', years_experience: 1 },
+  });
+  await Promise.all(
+    Array.from({ length: CANDIDATE_PAGE_SIZE }, () => createDoctor(server)),
+  );
+  await findByReference(appointment.reference);
+  await pressButton(/Omar Fathy/);
+  await screen.findByText('Show more doctors');
 }
 
 test('an unknown reference finds nothing', async () => {
@@ -65,18 +86,23 @@ test('staff propose another doctor for an absent one', async () => {
 });
 
 test('staff reach the colleagues past the first page', async () => {
-  const { appointment } = await createVisit(server);
-  await createDoctor(server, {
-    credentials: { full_name_en: 'Karim Adel', years_experience: 1 },
-  });
-  await Promise.all(Array.from({ length: 20 }, () => createDoctor(server)));
-  await findByReference(appointment.reference);
-  await pressButton(/Omar Fathy/);
+  await openPagedCandidates();
 
   await pressButton('Show more doctors');
 
   expect(
     await screen.findByRole('button', { name: 'Propose Dr. Karim Adel' }),
+  ).toBeOnTheScreen();
+});
+
+test('a page of colleagues that fails to load shows the error', async () => {
+  await openPagedCandidates();
+  interceptor.setHandler(failWithTimeout);
+
+  await pressButton('Show more doctors');
+
+  expect(
+    await screen.findByText('The connection is too slow. Try again.'),
   ).toBeOnTheScreen();
 });
 
