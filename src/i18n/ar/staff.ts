@@ -222,7 +222,9 @@ export const staff = {
     confirmTitle: 'هل حوّلت {{amount}}؟',
     confirmMessage: 'سنبلغ المريض بتحويل المبلغ، ولا يمكن التراجع بعدها.',
     sentTo: 'إلى أي حساب حوّلته؟',
-    unlistedDestination: 'حساب سابق',
+    currentDestination: 'الحساب الحالي',
+    replacedDestination: 'حساب سابق',
+    unlistedDestination: 'حساب غير مذكور هنا',
     unlistedDestinationHint:
       'سيُسجَّل التحويل بدون حساب. اتصل بالمريض وأخبره أين وصل المبلغ.',
     confirm: 'نعم، حوّلته',

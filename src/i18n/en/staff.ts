@@ -221,7 +221,9 @@ export const staff = {
     confirmMessage:
       'We’ll tell the patient that the money was sent. This can’t be undone.',
     sentTo: 'Which account did you send it to?',
-    unlistedDestination: 'An earlier account',
+    currentDestination: 'Current account',
+    replacedDestination: 'Earlier account',
+    unlistedDestination: 'An account not listed here',
     unlistedDestinationHint:
       'The refund will show no account. Call the patient to say where it went.',
     confirm: 'Yes, I sent it',

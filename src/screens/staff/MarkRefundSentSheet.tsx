@@ -1,25 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, type ChoiceOption } from '../../components/ChipGroup';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useMarkRefundSent } from '../../services/api/staffRefunds';
 import type { Schemas } from '../../services/api/types';
-import { isolateLeftToRight } from '../../utils/text';
+import { spacing } from '../../styles/tokens';
 import { formatTransferAddress } from '../payment/transferAccount';
+import { DestinationOption } from './DestinationOption';
+import { isSameDestination } from './useShownDestinations';
+
+type Destination = Schemas['RefundDestination'];
 
 interface MarkRefundSentSheetProps {
   isVisible: boolean;
   refund: Schemas['Refund'];
   /** The destinations that the screen has shown. Of several, none is preselected. */
-  destinations: Schemas['RefundDestination'][];
+  destinations: Destination[];
   onMarked: () => void;
   onClose: () => void;
 }
 
 /** `unlisted` is a destination that the patient replaced before the screen opened. */
-type Selection = Schemas['RefundDestination'] | 'unlisted';
+type Selection = Destination | 'unlisted';
 
 export function MarkRefundSentSheet({
   isVisible,
@@ -29,22 +33,29 @@ export function MarkRefundSentSheet({
   onClose,
 }: MarkRefundSentSheetProps): ReactElement {
   const { t } = useTranslation(['staff', 'payment']);
-  const { formatMoney } = useFormatters();
+  const { formatDetails, formatMoney } = useFormatters();
   const markRefundSent = useMarkRefundSent(refund.id);
   const [explicitSelection, setExplicitSelection] = useState<Selection>();
   const selection =
     explicitSelection ??
     (destinations.length === 1 ? destinations[0] : undefined);
 
-  const options: ChoiceOption<Selection>[] = [
-    ...destinations.map(destination => ({
-      value: destination,
-      label: `${t(`payment:methods.${destination.method}`)} ${isolateLeftToRight(
-        formatTransferAddress(destination.method, destination.address),
-      )}`,
-    })),
-    { value: 'unlisted', label: t('refund.unlistedDestination') },
-  ];
+  const formatCaption = (destination: Destination): string => {
+    const isCurrent =
+      refund.destination && isSameDestination(destination, refund.destination);
+    return formatDetails([
+      t(`payment:methods.${destination.method}`),
+      isCurrent
+        ? t('refund.currentDestination')
+        : t('refund.replacedDestination'),
+    ]);
+  };
+
+  const closeSheet = (): void => {
+    setExplicitSelection(undefined);
+    markRefundSent.reset();
+    onClose();
+  };
 
   const submitConfirmation = (): void =>
     markRefundSent.mutate(selection === 'unlisted' ? undefined : selection, {
@@ -66,7 +77,7 @@ export function MarkRefundSentSheet({
       isLoading={markRefundSent.isPending}
       error={markRefundSent.error}
       onConfirm={submitConfirmation}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <FieldFrame
         label={t('refund.sentTo')}
@@ -76,13 +87,35 @@ export function MarkRefundSentSheet({
             : undefined
         }
       >
-        <ChipGroup
-          label={t('refund.sentTo')}
-          options={options}
-          selectedValues={selection ? [selection] : []}
-          onPress={setExplicitSelection}
-        />
+        <View
+          role="radiogroup"
+          aria-label={t('refund.sentTo')}
+          style={styles.options}
+        >
+          {destinations.map(destination => (
+            <DestinationOption
+              key={`${destination.method}:${destination.address}`}
+              label={formatTransferAddress(
+                destination.method,
+                destination.address,
+              )}
+              labelDirection="ltr"
+              caption={formatCaption(destination)}
+              isSelected={selection === destination}
+              onPress={() => setExplicitSelection(destination)}
+            />
+          ))}
+          <DestinationOption
+            label={t('refund.unlistedDestination')}
+            isSelected={selection === 'unlisted'}
+            onPress={() => setExplicitSelection('unlisted')}
+          />
+        </View>
       </FieldFrame>
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});

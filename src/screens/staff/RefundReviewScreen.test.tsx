@@ -85,6 +85,30 @@ test('a refund whose destination was replaced needs a selected destination', asy
   ).toBeDisabled();
 });
 
+test('the sheet labels the replaced destination as the earlier account', async () => {
+  await replaceDestination(await openRefundToWallet());
+
+  await pressButton('Mark as sent');
+
+  expect(
+    await screen.findByRole('radio', { name: /01012345678/ }),
+  ).toHaveTextContent(/Earlier account/);
+});
+
+test('a cancelled sheet does not keep its selected destination', async () => {
+  const visit = await openRefundToWallet();
+  await pressButton('Mark as sent');
+  await pressControl('radio', /01012345678/);
+  await pressButton('Cancel');
+  await replaceDestination(visit);
+
+  await pressButton('Mark as sent');
+
+  expect(
+    await screen.findByRole('radio', { name: /01012345678/ }),
+  ).not.toBeChecked();
+});
+
 test('a refund sent to the replaced destination records that destination', async () => {
   const visit = await openRefundToWallet();
   await replaceDestination(visit);
@@ -99,7 +123,7 @@ test('a refund sent to an unlisted destination records none', async () => {
   const visit = await openRefundToWallet();
 
   await pressButton('Mark as sent');
-  await pressControl('radio', 'An earlier account');
+  await pressControl('radio', 'An account not listed here');
 
   expect(await confirmTransfer(visit)).not.toHaveProperty('destination');
 });

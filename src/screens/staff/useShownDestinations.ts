@@ -3,7 +3,10 @@ import type { Schemas } from '../../services/api/types';
 
 type Destination = Schemas['RefundDestination'];
 
-function isSameDestination(first: Destination, second: Destination): boolean {
+export function isSameDestination(
+  first: Destination,
+  second: Destination,
+): boolean {
   return first.method === second.method && first.address === second.address;
 }
 
