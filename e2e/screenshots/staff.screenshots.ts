@@ -15,6 +15,7 @@ import {
 } from '../doctorProfile/sampleDocument';
 import {
   findControl,
+  findText,
   pressButton,
   setOnline,
   waitForText,
@@ -32,6 +33,7 @@ const KARIM_CREDENTIALS = {
   sex: 'male',
   years_experience: 9,
 } as const;
+const CANDIDATE_PAGE_SIZE = 20;
 
 async function submitReceipt(page: Page, visit: TestVisit): Promise<void> {
   const receipt = await drawSampleDocument(page, RECEIPT_LINES);
@@ -216,6 +218,42 @@ defineScenario('reassignment', async ({ server, openApp, i18n, capture }) => {
   await capture(page, 'refund-review-deferred');
 });
 
+defineScenario(
+  'candidate paging',
+  async ({ server, openApp, i18n, capture }) => {
+    const t = i18n.getFixedT(null, 'staff');
+    await reportAbsence(await createVisit(server));
+    await Promise.all(
+      Array.from({ length: CANDIDATE_PAGE_SIZE }, () => createDoctor(server)),
+    );
+    await createDoctor(server, { credentials: KARIM_CREDENTIALS });
+    const page = await openApp({ user: await createStaff(server) });
+    await pressButton(page, t('queues.reassignment.title'));
+    await pressButton(page, OMAR);
+    const showMoreButton = findControl(
+      page,
+      'button',
+      t('reassignment.moreCandidates'),
+    );
+    await showMoreButton.waitFor();
+    await capture(page, 'appointment-candidates-first-page', showMoreButton);
+
+    await failRequests(page, /\/candidates\?cursor=/);
+    await showMoreButton.click();
+    await waitForText(page, i18n.t('errors:codes.internal_error'));
+    await capture(page, 'appointment-candidates-page-error', showMoreButton);
+
+    await page.unrouteAll();
+    await showMoreButton.click();
+    await waitForText(page, KARIM);
+    await capture(
+      page,
+      'appointment-candidates-last-page',
+      findText(page, KARIM),
+    );
+  },
+);
+
 defineScenario('refunds', async ({ server, openApp, i18n, capture }) => {
   const t = i18n.getFixedT(null, 'staff');
   const status = 'cancelled';
@@ -252,6 +290,33 @@ defineScenario('refunds', async ({ server, openApp, i18n, capture }) => {
   await waitForText(page, t('refund.originalPayment'));
   await capture(page, 'refund-review-sent');
 });
+
+defineScenario(
+  'changed refund destination',
+  async ({ server, openApp, i18n, capture }) => {
+    const t = i18n.getFixedT(null, 'staff');
+    const { patient } = await createVisit(server, { status: 'cancelled' });
+    await patient.api.put('/me/refund-destination', {
+      body: { method: 'wallet', address: '+201012345678' },
+    });
+    const page = await openApp({ user: await createStaff(server) });
+    await pressButton(page, t('queues.refund.title'));
+    await pressButton(page, OMAR);
+    await waitForText(page, t('refund.markSent'));
+
+    await patient.api.put('/me/refund-destination', {
+      body: { method: 'instapay', address: 'omar.fathy.abdelrahman@instapay' },
+    });
+    await waitForText(page, t('refund.destinationChanged'));
+    await capture(page, 'refund-review-destination-changed');
+
+    await pressButton(page, t('refund.markSent'));
+    await waitForText(page, t('refund.sentTo'));
+    await capture(page, 'refund-confirm-destinations');
+    await findControl(page, 'radio', t('refund.unlistedDestination')).click();
+    await capture(page, 'refund-confirm-unlisted-destination');
+  },
+);
 
 defineScenario(
   'pending requests',

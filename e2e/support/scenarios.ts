@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { i18n } from 'i18next';
 
 import type { DevServer, DevServerOptions } from '../../dev/testing/devServer';
@@ -25,8 +25,15 @@ export interface ScenarioContext {
   openApp: OpenApp;
   /** The app's translations in the scenario's locale, to find controls by their text. */
   i18n: i18n;
-  /** Saves the current state in both themes and widths, and checks its accessibility. */
-  capture: (page: Page, stateName: string) => Promise<void>;
+  /**
+   * Saves the current state in both themes and widths, and checks its accessibility.
+   * `scrollTarget` is scrolled into view at each width, since the layout changes with it.
+   */
+  capture: (
+    page: Page,
+    stateName: string,
+    scrollTarget?: Locator,
+  ) => Promise<void>;
 }
 
 /** Runs `runScenario` once per locale. The file's name is the area of its screenshots. */
@@ -46,8 +53,8 @@ export function defineScenario(
           locale,
           openApp: options => openApp({ locale, ...options }),
           i18n: createI18n(locale),
-          capture: (page, stateName) =>
-            captureState(page, { area, stateName, locale }),
+          capture: (page, stateName, scrollTarget) =>
+            captureState(page, { area, stateName, locale, scrollTarget }),
         });
       });
     }
@@ -58,16 +65,18 @@ interface State {
   area: string;
   stateName: string;
   locale: Locale;
+  scrollTarget?: Locator;
 }
 
 async function captureState(page: Page, state: State): Promise<void> {
-  const { area, stateName, locale } = state;
+  const { area, stateName, locale, scrollTarget } = state;
 
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
       await waitForFrames(page, SETTLE_FRAME_COUNT);
+      await scrollTarget?.scrollIntoViewIfNeeded();
       const variant = `${locale}-${colorScheme}-${viewport.width}`;
       await page.screenshot({
         animations: 'disabled',
