@@ -1,6 +1,9 @@
 import { FakePeerConnection } from '../../../dev/call/fakeWebRtc';
 import {
   advanceSeconds,
+  AUDIO_AND_VIDEO,
+  AUDIO_ONLY,
+  connectCall,
   createDevicePair,
   getStatus,
 } from '../../../dev/call/simulatedCall';
@@ -18,7 +21,7 @@ test('waits for the other side without a deadline', async () => {
   expect(getStatus(patient)).toBe('waiting');
 });
 
-test('reports a refused join and releases the devices', async () => {
+test('reports a refused join', async () => {
   const { patientDevice } = createDevicePair();
   const joinError = new ApiError({ code: 'join_closed', message: 'closed' });
 
@@ -31,6 +34,17 @@ test('reports a refused join and releases the devices', async () => {
     status: 'joinFailed',
     joinError,
   });
+});
+
+test('releases the devices after a refused join', async () => {
+  const { patientDevice } = createDevicePair();
+
+  patientDevice.startCall('patient', {
+    requestAccess: () =>
+      Promise.reject(new ApiError({ code: 'join_closed', message: 'closed' })),
+  });
+  await advanceSeconds(0);
+
   expect(patientDevice.webRtc.openStreams.size).toBe(0);
 });
 
@@ -109,6 +123,52 @@ test('creates the doctor’s offer before the patient joins', async () => {
 
   expect(getStatus(doctor)).toBe('connected');
   expect(createOffer).not.toHaveBeenCalled();
+});
+
+test('keeps a mute from the waiting room, made after the offer was created', async () => {
+  const { patientDevice, doctorDevice, getSentKinds } = createDevicePair();
+  const doctor = doctorDevice.startCall('doctor');
+  await advanceSeconds(60);
+  doctor.updateSettings({ isMuted: true });
+
+  patientDevice.startCall('patient');
+  await advanceSeconds(0);
+
+  expect(getSentKinds().doctor).toEqual(['video']);
+});
+
+test('keeps a switch to audio only from the waiting room, made after the offer was created', async () => {
+  const { patientDevice, doctorDevice, getSentKinds } = createDevicePair();
+  const doctor = doctorDevice.startCall('doctor');
+  await advanceSeconds(60);
+  doctor.updateSettings({ isAudioOnly: true });
+
+  patientDevice.startCall('patient');
+  await advanceSeconds(0);
+
+  expect(getSentKinds()).toEqual(AUDIO_ONLY);
+});
+
+test('restores media when the patient leaves and rejoins', async () => {
+  const { patient, patientDevice, getSentKinds } = await connectCall();
+  patient.hangUp();
+  await advanceSeconds(60);
+
+  patientDevice.startCall('patient');
+  await advanceSeconds(0);
+
+  expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
+});
+
+test('restores media when the doctor leaves and rejoins', async () => {
+  const { doctor, doctorDevice, getSentKinds } = await connectCall();
+  doctor.hangUp();
+  await advanceSeconds(60);
+
+  doctorDevice.startCall('doctor');
+  await advanceSeconds(0);
+
+  expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
 });
 
 test('gathers candidates in advance only on the side that joins second', async () => {

@@ -15,12 +15,19 @@ test('sends audio and video in both directions', async () => {
   expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
 });
 
-test('mutes the microphone and tells the other side', async () => {
-  const { patient, doctor, getSentKinds } = await connectCall();
+test('mutes the microphone', async () => {
+  const { patient, getSentKinds } = await connectCall();
   patient.updateSettings({ isMuted: true });
   await advanceSeconds(0);
 
   expect(getSentKinds().patient).toEqual(['video']);
+});
+
+test('reports a mute to the other side', async () => {
+  const { patient, doctor } = await connectCall();
+  patient.updateSettings({ isMuted: true });
+  await advanceSeconds(0);
+
   expect(doctor.state.getValue().remoteMedia?.is_muted).toBe(true);
 });
 
@@ -89,12 +96,19 @@ test('resumes video after the congestion', async () => {
   expect(getSentKinds()).toEqual(AUDIO_AND_VIDEO);
 });
 
-test('continues audio for 5 minutes in the background, and shows the camera as paused', async () => {
-  const { patient, doctor, getSentKinds } = await connectCall();
+test('continues audio for 5 minutes in the background', async () => {
+  const { patient, getSentKinds } = await connectCall();
   patient.setInBackground(true);
   await advanceSeconds(300);
 
   expect(getSentKinds().patient).toEqual(['audio']);
+});
+
+test('reports the camera as paused in the background', async () => {
+  const { patient, doctor } = await connectCall();
+  patient.setInBackground(true);
+  await advanceSeconds(0);
+
   expect(doctor.state.getValue().remoteMedia?.video_state).toBe('paused');
 });
 
