@@ -65,7 +65,7 @@ function PreCallCheck({
   const hasCamera = permissions?.camera === 'granted';
   const isCameraOff = settings.isCameraOff || !hasCamera;
   const camera = useCameraPreview(isCameraOff ? null : settings.cameraFacing);
-  const isShortWindow = useWindowDimensions().height < MIN_UNSCROLLED_HEIGHT;
+  const needsScrolling = useWindowDimensions().height < MIN_UNSCROLLED_HEIGHT;
   const presenceCard = appointment && (
     <PresenceCard appointment={appointment} />
   );
@@ -107,13 +107,13 @@ function PreCallCheck({
         onChange={changes => setSettings({ ...settings, ...changes })}
       />
       {/* Above the checks, the card is visible without scrolling. */}
-      {isShortWindow && presenceCard}
+      {needsScrolling && presenceCard}
       <DeviceChecks
         camera={camera}
         permissions={permissions}
         settings={settings}
       />
-      {!isShortWindow && presenceCard}
+      {!needsScrolling && presenceCard}
     </Screen>
   );
 }
