@@ -221,7 +221,7 @@ export const staff = {
     confirmMessage:
       'We’ll tell the patient that the money was sent. This can’t be undone.',
     sentTo: 'Which account did you send it to?',
-    currentDestination: 'Current account',
+    currentDestination: 'Latest account',
     replacedDestination: 'Earlier account',
     unlistedDestination: 'An account not listed here',
     unlistedDestinationHint:
