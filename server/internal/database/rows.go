@@ -3,7 +3,7 @@ package database
 import "gorm.io/gorm"
 
 // CollectRows runs query and scans each row into the pointers that listTargets returns for it,
-// in column order. For a long or wide list it takes half the time of GORM's scan by column name.
+// in column order. It spares a long or wide list the reflection of GORM's scan by column name.
 func CollectRows[Row any](query *gorm.DB, listTargets func(row *Row) []any) ([]*Row, error) {
 	result, err := query.Rows()
 	if err != nil {
