@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Tammeni API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Instants are RFC 3339 with Cairo's offset. Every response carries the
     server's time in the X-Server-Time header. An optional property is omitted
