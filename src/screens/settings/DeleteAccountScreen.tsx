@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,13 +15,11 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TitledCard } from '../../components/TitledCard';
+import { useActiveSession } from '../../contexts/ActiveSessionContext';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useCurrentUser, useSession } from '../../contexts/SessionContext';
 import { useFormatters } from '../../i18n/useFormatters';
-import {
-  useDeleteAccount,
-  useDeletionPreview,
-} from '../../services/api/account';
+import { useDeletionPreview } from '../../services/api/account';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../styles/tokens';
 import { RefundDestinationSheet } from '../payment/RefundDestinationSheet';
@@ -41,18 +40,13 @@ export function DeleteAccountScreen(): ReactElement {
 
 function LoadedDeletion({ preview }: PreviewProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const session = useSession();
+  const { deleteAccount } = useSession();
+  const activeSession = useActiveSession();
   const isOnline = useIsOnline();
-  const deleteAccount = useDeleteAccount();
+  const deletion = useMutation({ mutationFn: deleteAccount });
   const [isConfirming, setIsConfirming] = useState(false);
   const lacksRefundDestination =
     preview.refund_egp > 0 && !preview.refund_destination;
-
-  function confirmDeletion(): void {
-    deleteAccount.mutate(undefined, {
-      onSuccess: () => void session.signOut('account_deleted'),
-    });
-  }
 
   return (
     <Screen
@@ -80,9 +74,9 @@ function LoadedDeletion({ preview }: PreviewProps): ReactElement {
         message={t('deletion.confirmMessage')}
         confirmLabel={t('deletion.confirmAction')}
         cancelLabel={t('deletion.keep')}
-        isLoading={deleteAccount.isPending}
-        error={deleteAccount.error}
-        onConfirm={confirmDeletion}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate(activeSession)}
         onClose={() => setIsConfirming(false)}
       >
         {lacksRefundDestination && (

@@ -111,8 +111,3 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
     },
   });
 }
-
-export function useDeleteAccount(): UseMutationResult<undefined, Error, void> {
-  const api = useApi();
-  return useMutation({ mutationFn: () => api.delete('/me') });
-}

@@ -27,7 +27,9 @@ export interface SessionManager {
   /** Resolves without a change of state if the user cancels the provider's dialog. */
   signIn: (provider: IdentityProvider) => Promise<void>;
   /** Deletes everything that the device holds about the user. It works offline. */
-  signOut: (reason?: SignOutReason) => Promise<void>;
+  signOut: () => Promise<void>;
+  /** Deletes the account on the server, then signs out. A rejection leaves the user signed in. */
+  deleteAccount: (session: ActiveSession) => Promise<void>;
 }
 
 export function createSessionManager(
@@ -35,13 +37,14 @@ export function createSessionManager(
   connection: ServerConnection,
 ): SessionManager {
   const state = createObservable<SessionState>({ status: 'loading' });
+  let lastDeletion = Promise.resolve();
 
   function activateSession(storedSession: StoredSession): void {
     const session = createActiveSession({
       services,
       connection,
       storedSession,
-      onUnauthorized: () => void signOut('session_expired'),
+      onUnauthorized: () => void handleUnauthorized(),
     });
     services.crashReports.setUserId(storedSession.user.id);
     state.setValue({ status: 'signed_in', session });
@@ -69,11 +72,25 @@ export function createSessionManager(
     }
   }
 
-  async function signOut(
-    reason: SignOutReason = 'user_request',
-  ): Promise<void> {
+  function deleteAccount(session: ActiveSession): Promise<void> {
+    lastDeletion = session.api
+      .delete('/me')
+      .then(() => endSession('account_deleted'));
+    return lastDeletion;
+  }
+
+  async function handleUnauthorized(): Promise<void> {
+    // A deletion ends the session before it is answered, so another request's 401 can arrive first.
+    await lastDeletion.catch(() => undefined);
+    await endSession('session_expired');
+  }
+
+  async function endSession(reason: SignOutReason): Promise<void> {
     const previousState = state.getValue();
-    if (previousState.status === 'loading') {
+    if (
+      previousState.status === 'loading' ||
+      previousState.status === 'signed_out'
+    ) {
       return;
     }
     state.setValue({ status: 'loading' });
@@ -88,7 +105,13 @@ export function createSessionManager(
     state.setValue({ status: 'signed_out', reason });
   }
 
-  return { state, restore, signIn, signOut };
+  return {
+    state,
+    restore,
+    signIn,
+    signOut: () => endSession('user_request'),
+    deleteAccount,
+  };
 }
 
 /** Runs every step even if another fails. */
