@@ -80,13 +80,18 @@ function usePushDelivery(
     ) {
       return;
     }
-    const request =
-      settings.status === 'enabled'
-        ? context.api
-            .put('/me/push-token', { body: { token: settings.pushToken } })
-            .then(() => displayMissedNotifications(context))
-        : context.api.delete('/me/push-token');
-    request.catch(handleFailure);
+    if (settings.status !== 'enabled') {
+      context.api.delete('/me/push-token').catch(handleFailure);
+      return;
+    }
+    let isCurrent = true;
+    context.api
+      .put('/me/push-token', { body: { token: settings.pushToken } })
+      .then(() => (isCurrent ? displayMissedNotifications(context) : undefined))
+      .catch(handleFailure);
+    return () => {
+      isCurrent = false;
+    };
   }, [context, handleFailure, isSocketReady, settings]);
 }
 
