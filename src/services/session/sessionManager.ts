@@ -1,4 +1,6 @@
 import { createObservable, type Observable } from '../../utils/observable';
+import { DAY_MS } from '../../utils/time';
+import { isApiError } from '../api/apiError';
 import type { ServerConnection } from '../api/connection';
 import type { IdentityProvider } from '../device/identity';
 import type { Services } from '../services';
@@ -10,6 +12,12 @@ import {
   type StoredSession,
 } from './storedSession';
 import { wipeUserStorage } from './userStorage';
+
+/**
+ * A deletion can take effect although its request fails. A 401 within this time of the failure
+ * shows that it did, because a session expires only after 30 idle days.
+ */
+const FAILED_DELETION_WINDOW_MS = DAY_MS;
 
 type SignOutReason = 'user_request' | 'session_expired' | 'account_deleted';
 
@@ -38,6 +46,7 @@ export function createSessionManager(
 ): SessionManager {
   const state = createObservable<SessionState>({ status: 'loading' });
   let lastDeletion = Promise.resolve();
+  let deletionFailedAt: number | null = null;
 
   function activateSession(storedSession: StoredSession): void {
     const session = createActiveSession({
@@ -46,6 +55,7 @@ export function createSessionManager(
       storedSession,
       onUnauthorized: () => void handleUnauthorized(),
     });
+    deletionFailedAt = null;
     services.crashReports.setUserId(storedSession.user.id);
     state.setValue({ status: 'signed_in', session });
   }
@@ -73,16 +83,25 @@ export function createSessionManager(
   }
 
   function deleteAccount(session: ActiveSession): Promise<void> {
-    lastDeletion = session.api
-      .delete('/me')
-      .then(() => endSession('account_deleted'));
+    lastDeletion = session.api.delete('/me').then(
+      () => endSession('account_deleted'),
+      (error: unknown) => {
+        if (!isApiError(error, 'unauthenticated')) {
+          deletionFailedAt = connection.clock.getNow();
+        }
+        throw error;
+      },
+    );
     return lastDeletion;
   }
 
   async function handleUnauthorized(): Promise<void> {
     // A deletion ends the session before it is answered, so another request's 401 can arrive first.
     await lastDeletion.catch(() => undefined);
-    await endSession('session_expired');
+    const isAccountDeleted =
+      deletionFailedAt !== null &&
+      connection.clock.getNow() - deletionFailedAt < FAILED_DELETION_WINDOW_MS;
+    await endSession(isAccountDeleted ? 'account_deleted' : 'session_expired');
   }
 
   async function endSession(reason: SignOutReason): Promise<void> {
