@@ -33,6 +33,18 @@ export function LateConfirmationSwitch({
   const [laterStartsAt, setLaterStartsAt] = useState<string | null>(null);
   const needsNewBooking = hasChangeDeadlinePassed(appointment, now);
 
+  const openNewBooking = (startsAt: string): void => {
+    // `replace` acts on the top screen, and the patient can leave this one before the reply arrives.
+    if (navigation.isFocused()) {
+      navigation.dispatch(
+        StackActions.replace('ConfirmBooking', {
+          doctorId: appointment.doctor_id,
+          startsAt,
+        }),
+      );
+    }
+  };
+
   const switchSlot = (startsAt: string): void => {
     if (!needsNewBooking) {
       reschedule.mutate(
@@ -43,13 +55,7 @@ export function LateConfirmationSwitch({
     }
     // The released hold unmounts this component, which would drop a callback passed to `mutate`.
     release.mutateAsync().then(
-      () =>
-        navigation.dispatch(
-          StackActions.replace('ConfirmBooking', {
-            doctorId: appointment.doctor_id,
-            startsAt,
-          }),
-        ),
+      () => openNewBooking(startsAt),
       () => undefined,
     );
   };
