@@ -16,7 +16,7 @@ interface QueueNavigation {
   /** Whether `leaveItem` opens another item. */
   hasNextItem: boolean;
   leaveItem: () => void;
-  /** Announces a saved decision with `message`, then leaves the item. */
+  /** Announces a saved decision with `message`, then leaves the item if it is the top screen. */
   finishReview: (message: string) => void;
 }
 
@@ -48,7 +48,10 @@ export function useQueueNavigation({
     finishReview: message => {
       haptics.triggerFeedback('success');
       showToast(`${message}: ${currentLabel}`, 'success');
-      leaveItem();
+      // `leaveItem` acts on the top screen, and staff can open another before the reply arrives.
+      if (navigation.isFocused()) {
+        leaveItem();
+      }
     },
   };
 }
