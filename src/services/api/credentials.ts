@@ -49,8 +49,8 @@ function useCredentialsMutation<Body>(
     onSuccess: async credentials => {
       await queryClient.cancelQueries({ queryKey: queryKeys.credentials });
       queryClient.setQueryData(queryKeys.credentials, credentials);
-      // The first save sets the user's `has_profile`.
-      void invalidate('me');
+      // The reply can predate a change that was already fetched, and the first save sets `has_profile`.
+      void invalidate('credentials', 'me');
     },
   });
 }
