@@ -16,6 +16,12 @@ const maxSelectiveMatchCount = 100
 
 const verifiedCondition = "doctors.status = 'verified'"
 
+// firstMatchesSQL reads only up to its limit. MATERIALIZED hides that limit from the
+// planner, which would otherwise prefer a table scan that it expects to end early to an index.
+const firstMatchesSQL = `
+WITH matches AS MATERIALIZED (SELECT user_id FROM doctors WHERE ?)
+SELECT ARRAY(SELECT user_id FROM matches LIMIT ?)`
+
 // buildFilter returns the condition on doctors for every parameter but the specialty and the date.
 func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, error) {
 	filter := clause.Expr{SQL: verifiedCondition}
@@ -49,7 +55,7 @@ func buildFilter(tx *database.Tx, params api.ListDoctorsParams) (clause.Expr, er
 // doctors in slot order until its page is full, which for such a filter would read all of them.
 func resolveSelectiveFilter(tx *database.Tx, filter clause.Expr) (clause.Expr, error) {
 	var matchIDs pq.StringArray
-	err := tx.Raw("SELECT ARRAY(SELECT user_id FROM doctors WHERE ? LIMIT ?)", filter, maxSelectiveMatchCount+1).Row().Scan(&matchIDs)
+	err := tx.Raw(firstMatchesSQL, filter, maxSelectiveMatchCount+1).Row().Scan(&matchIDs)
 	switch {
 	case err != nil:
 		return clause.Expr{}, fmt.Errorf("list the doctors that match a filter: %w", err)
