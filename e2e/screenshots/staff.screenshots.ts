@@ -33,7 +33,7 @@ const KARIM_CREDENTIALS = {
   sex: 'male',
   years_experience: 9,
 } as const;
-const CANDIDATE_PAGE_SIZE = 20;
+const CANDIDATE_PAGE_SIZE = 5;
 
 async function submitReceipt(page: Page, visit: TestVisit): Promise<void> {
   const receipt = await drawSampleDocument(page, RECEIPT_LINES);

@@ -19,7 +19,7 @@ import {
 const server = setUpTestServer();
 const interceptor = setUpRequestInterceptor();
 
-const CANDIDATE_PAGE_SIZE = 20;
+const CANDIDATE_PAGE_SIZE = 5;
 
 async function findByReference(reference: string) {
   await renderApp(server, { user: await createStaff(server) });

@@ -10,6 +10,9 @@ import { queryKeys } from './queryKeys';
 import { useStaffMutation, type StaffMutation } from './staff';
 import type { Schemas } from './types';
 
+/** Few enough that the receipts below the candidates stay within reach. */
+const CANDIDATE_PAGE_SIZE = 5;
+
 /** Lists the upcoming appointments. With `reference`, finds that appointment in any status. */
 export function useStaffAppointments(
   reference?: string,
@@ -49,7 +52,7 @@ export function useReassignmentCandidates(
     queryFn: ({ pageParam }) =>
       api.get('/staff/appointments/{id}/candidates', {
         path: { id },
-        query: { cursor: pageParam },
+        query: { cursor: pageParam, limit: CANDIDATE_PAGE_SIZE },
       }),
     select: flattenPages,
   });
