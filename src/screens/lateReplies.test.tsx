@@ -1,11 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createVisit } from '../../dev/testing/appointments';
+import type { FakeServices } from '../../dev/testing/createFakeServices';
 import { setUpRequestInterceptor } from '../../dev/testing/interceptRequests';
 import { renderApp } from '../../dev/testing/renderApp';
 import { openTab, pressButton } from '../../dev/testing/screenActions';
 import { setUpTestServer } from '../../dev/testing/testServer';
+import { createThread } from '../../dev/testing/threads';
 import { createDoctor, createStaff } from '../../dev/testing/users';
+import { encodePressData } from '../services/notifications/pressData';
 
 const server = setUpTestServer();
 const interceptor = setUpRequestInterceptor();
@@ -69,6 +72,84 @@ describe('the release of a hold that is too close to move', () => {
     await deliverReply();
 
     expect(screen.getByRole('tab', { name: 'Appointments' })).toBeOnTheScreen();
+  });
+});
+
+describe('a thread that a notification opens during a request', () => {
+  async function openThread(
+    services: FakeServices,
+    threadId: string,
+  ): Promise<void> {
+    await act(() =>
+      services.localNotifications.pressNotification({
+        data: encodePressData({
+          kind: 'message_received',
+          thread_id: threadId,
+        }),
+      }),
+    );
+    await screen.findByLabelText('Write a message');
+  }
+
+  async function openThreadWhileRescheduling(): Promise<() => Promise<void>> {
+    const { patient, threadId } = await createThread(server, {
+      startsAt: '2027-03-10T15:00:00+02:00',
+    });
+    const services = await renderApp(server, { user: patient });
+    await openTab('Appointments');
+    await pressButton('Details');
+    await pressButton(/Reschedule/);
+    await userEvent.press(
+      await screen.findByRole('radio', { name: /4:00.PM/ }),
+    );
+    const deliverReply = holdReply(/\/reschedule$/);
+    await pressButton(/Move to/);
+    await openThread(services, threadId);
+    return deliverReply;
+  }
+
+  async function openThreadWhileBooking(): Promise<() => Promise<void>> {
+    const { patient, threadId } = await createThread(server, {
+      startsAt: '2027-03-10T15:00:00+02:00',
+    });
+    const services = await renderApp(server, { user: patient });
+    await pressButton(/2:00.PM/);
+    const deliverReply = holdReply(/^\/appointments$/);
+    await pressButton('Confirm and hold this time');
+    await openThread(services, threadId);
+    return deliverReply;
+  }
+
+  test('stays open when a reschedule is answered', async () => {
+    const deliverReply = await openThreadWhileRescheduling();
+
+    await deliverReply();
+
+    await screen.findByText('Appointment moved');
+    expect(screen.getByLabelText('Write a message')).toBeOnTheScreen();
+  });
+
+  test('leads back to the moved appointment, not to the picker', async () => {
+    const deliverReply = await openThreadWhileRescheduling();
+    await deliverReply();
+    await screen.findByText('Appointment moved');
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: /Reschedule/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('leads back to the payment of a booking', async () => {
+    const deliverReply = await openThreadWhileBooking();
+    await deliverReply();
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByText(/Your time is held until/),
+    ).toBeOnTheScreen();
   });
 });
 

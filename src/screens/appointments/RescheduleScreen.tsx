@@ -18,6 +18,7 @@ import { useIsOnline, useServerNow } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../routes/types';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import {
   useAppointment,
   useRescheduleAppointment,
@@ -58,6 +59,7 @@ function RescheduleForm({
   const openAppointment = useOpenAppointment(appointment.id);
   const { haptics } = useServices();
   const showToast = useToast();
+  const runWhenFocused = useRunWhenFocused();
   const isOnline = useIsOnline();
   const now = useServerNow(MINUTE_MS);
   const slotsQuery = useSlots(appointment.doctor_id);
@@ -91,7 +93,7 @@ function RescheduleForm({
         onSuccess: () => {
           haptics.triggerFeedback('success');
           showToast(t('reschedule.done'));
-          navigation.goBack();
+          runWhenFocused(navigation.goBack);
         },
       },
     );

@@ -5,6 +5,7 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { useToast } from '../../components/Toast';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import type { ScreenProps } from '../../routes/types';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import { usePatientProfile } from '../../services/api/account';
 import { PatientProfileForm } from './PatientProfileForm';
 
@@ -14,6 +15,7 @@ export function PatientProfileScreen({
 }: ScreenProps<'PatientProfile'>): ReactElement {
   const { t } = useTranslation('auth');
   const showToast = useToast();
+  const runWhenFocused = useRunWhenFocused();
   const user = useCurrentUser();
   // Fixed at mount, so the first save does not swap the setup form for the editing one.
   const [isEditing] = useState(user.has_profile);
@@ -22,10 +24,10 @@ export function PatientProfileScreen({
 
   function leaveScreen(): void {
     if (booking) {
-      navigation.replace('ConfirmBooking', booking);
+      runWhenFocused(() => navigation.replace('ConfirmBooking', booking));
     } else {
       showToast(t('profile.saved'));
-      navigation.goBack();
+      runWhenFocused(navigation.goBack);
     }
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/QueryScreen';
 import { SkeletonCards } from '../../components/Skeleton';
 import type { ScreenProps } from '../../routes/types';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import { isApiError } from '../../services/api/apiError';
 import { useDoctor, useSlots } from '../../services/api/doctors';
 import { usePaymentInstructions } from '../../services/api/payments';
@@ -15,6 +16,7 @@ export function ConfirmBookingScreen({
 }: ScreenProps<'ConfirmBooking'>): ReactElement {
   const { doctorId, startsAt } = route.params;
   const { t } = useTranslation('booking');
+  const runWhenFocused = useRunWhenFocused();
   const doctorQuery = useDoctor(doctorId);
   const slotsQuery = useSlots(doctorId);
   const { data: instructions } = usePaymentInstructions();
@@ -48,7 +50,7 @@ export function ConfirmBookingScreen({
           onChangeSlot={nextStartsAt =>
             navigation.setParams({ startsAt: nextStartsAt })
           }
-          onBooked={openPayment}
+          onBooked={id => runWhenFocused(() => openPayment(id))}
           onDoctorMissing={() => void doctorQuery.refetch()}
         />
       )}

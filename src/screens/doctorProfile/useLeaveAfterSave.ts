@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../contexts/ServicesContext';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 
 interface LeaveAfterSave {
   /** Turn the screen's `DiscardGuard` off while this is true. */
@@ -14,13 +15,14 @@ export function useLeaveAfterSave(): LeaveAfterSave {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const showToast = useToast();
+  const runWhenFocused = useRunWhenFocused();
   const [isSaved, setIsSaved] = useState(false);
 
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      runWhenFocused(navigation.goBack);
     }
-  }, [isSaved, navigation]);
+  }, [isSaved, navigation, runWhenFocused]);
 
   return {
     isSaved,

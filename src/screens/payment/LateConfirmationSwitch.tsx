@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import {
   useCancelAppointment,
   useRescheduleAppointment,
@@ -30,20 +31,17 @@ export function LateConfirmationSwitch({
   const { data: slots } = useSlots(appointment.doctor_id);
   const reschedule = useRescheduleAppointment(appointment.id);
   const release = useCancelAppointment(appointment.id);
+  const runWhenFocused = useRunWhenFocused();
   const [laterStartsAt, setLaterStartsAt] = useState<string | null>(null);
   const needsNewBooking = hasChangeDeadlinePassed(appointment, now);
 
-  const openNewBooking = (startsAt: string): void => {
-    // `replace` acts on the top screen, and the patient can leave this one before the reply arrives.
-    if (navigation.isFocused()) {
-      navigation.dispatch(
-        StackActions.replace('ConfirmBooking', {
-          doctorId: appointment.doctor_id,
-          startsAt,
-        }),
-      );
-    }
-  };
+  const openNewBooking = (startsAt: string): void =>
+    navigation.dispatch(
+      StackActions.replace('ConfirmBooking', {
+        doctorId: appointment.doctor_id,
+        startsAt,
+      }),
+    );
 
   const switchSlot = (startsAt: string): void => {
     if (!needsNewBooking) {
@@ -55,7 +53,7 @@ export function LateConfirmationSwitch({
     }
     // The released hold unmounts this component, which would drop a callback passed to `mutate`.
     release.mutateAsync().then(
-      () => openNewBooking(startsAt),
+      () => runWhenFocused(() => openNewBooking(startsAt)),
       () => undefined,
     );
   };

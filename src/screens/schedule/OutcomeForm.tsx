@@ -15,6 +15,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../contexts/ApiContext';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import { useAppointment } from '../../services/api/appointments';
 import { useDiscardOutcomeDraft } from '../../services/api/outcomes';
 import {
@@ -62,6 +63,7 @@ export function OutcomeForm({
     baselineValues,
     isPaused: isDiscarding,
   });
+  const runWhenFocused = useRunWhenFocused();
   const saveForPreview = useMutation({ mutationFn: autosave.saveNow });
   const discardDraft = useDiscardOutcomeDraft(target.appointmentId);
   const saveStatus =
@@ -81,7 +83,9 @@ export function OutcomeForm({
     if (draftId !== undefined) {
       discardDraft.mutate(draftId, {
         onSuccess: () =>
-          void autosave.deleteUnsentDraft().finally(navigation.goBack),
+          void autosave
+            .deleteUnsentDraft()
+            .finally(() => runWhenFocused(navigation.goBack)),
       });
     }
   }

@@ -10,6 +10,7 @@ import { useToast } from '../../components/Toast';
 import { useIsOnline } from '../../contexts/ApiContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { ScreenProps } from '../../routes/types';
+import { useRunWhenFocused } from '../../routes/useRunWhenFocused';
 import { useOutcomePreview, useSignOutcome } from '../../services/api/outcomes';
 import type { Schemas } from '../../services/api/types';
 import { OutcomeDocument } from '../record/OutcomeDocument';
@@ -24,6 +25,7 @@ export function OutcomePreviewScreen({
   const { t } = useTranslation(['schedule', 'common']);
   const { haptics } = useServices();
   const showToast = useToast();
+  const runWhenFocused = useRunWhenFocused();
   const isOnline = useIsOnline();
   const query = useOutcomePreview(route.params.outcomeId);
   const signOutcome = useSignOutcome();
@@ -43,7 +45,7 @@ export function OutcomePreviewScreen({
       onSuccess: () => {
         haptics.triggerFeedback('success');
         showToast(t('preview.signed'));
-        returnToVisit();
+        runWhenFocused(returnToVisit);
       },
     });
   }
