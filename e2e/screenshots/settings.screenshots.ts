@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import { createVisit } from '../../dev/testing/appointments';
 import { createPatient, createUser, signIn } from '../../dev/testing/users';
 import { createCaptureSteps } from '../support/captureSteps';
@@ -21,7 +22,7 @@ defineScenario('settings', async context => {
   await pressButton(page, i18n.t('actions.close'));
 
   await setOnline(page, false);
-  await captureText('03-offline', '1.0.0');
+  await captureText('03-offline', version);
   await setOnline(page, true);
 
   await pressButton(page, i18n.t('settings:signOut.action'));
